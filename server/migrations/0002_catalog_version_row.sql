@@ -1,0 +1,1 @@
+INSERT INTO catalog_version DEFAULT VALUES;

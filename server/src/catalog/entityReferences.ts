@@ -1,0 +1,76 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../database/connectDatabase.ts';
+import type { Audience } from './resource.ts';
+import type { EntityReference, EntityType } from './schemas.ts';
+import * as visibility from './visibility.ts';
+
+interface ReferenceSource {
+  table: SQL;
+  title: SQL;
+  imageUrl: SQL;
+  isVisible: SQL;
+}
+
+const REFERENCE_SOURCES: Record<EntityType, ReferenceSource> = {
+  artist: {
+    table: sql`artists`,
+    title: sql`name`,
+    imageUrl: sql`photo_url`,
+    isVisible: visibility.isArtistVisible,
+  },
+  venue: {
+    table: sql`venues`,
+    title: sql`name`,
+    imageUrl: sql`photo_url`,
+    isVisible: visibility.isVenueVisible,
+  },
+  album: {
+    table: sql`albums`,
+    title: sql`title`,
+    imageUrl: sql`cover_url`,
+    isVisible: visibility.isAlbumVisible,
+  },
+  performance: {
+    table: sql`performances`,
+    title: sql`title`,
+    imageUrl: sql`poster_url`,
+    isVisible: visibility.isPerformanceVisible,
+  },
+  festival: {
+    table: sql`festivals`,
+    title: sql`name`,
+    imageUrl: sql`poster_url`,
+    isVisible: visibility.isFestivalVisible,
+  },
+  news: {
+    table: sql`news_items`,
+    title: sql`title`,
+    imageUrl: sql`null`,
+    isVisible: visibility.isNewsItemVisible,
+  },
+  setlist: {
+    table: sql`setlists`,
+    title: sql`(select name from artists where artists.id = setlists.artist_id) || ' setlist'`,
+    imageUrl: sql`null`,
+    isVisible: visibility.isSetlistVisible,
+  },
+};
+
+/** Returns the type, title and image of each of `ids` that `audience` can see, in `ids` order. */
+export async function findEntityReferences(
+  database: Database,
+  ids: string[],
+  audience: Audience,
+): Promise<EntityReference[]> {
+  const idArray = sql`${sql.param(ids)}::uuid[]`;
+  const selects = Object.entries(REFERENCE_SOURCES).map(
+    ([entityType, source]) => sql`
+      select ${entityType}::text as "entityType", id, ${source.title} as title, ${source.imageUrl} as "imageUrl"
+      from ${source.table}
+      where id = any(${idArray}) and ${audience === 'editor' ? sql`true` : source.isVisible}`,
+  );
+  const { rows } = await database.execute<EntityReference>(sql`
+    select * from (${sql.join(selects, sql` union all `)}) as entities
+    order by array_position(${idArray}, id)`);
+  return rows;
+}

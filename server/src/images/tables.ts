@@ -1,0 +1,11 @@
+import { customType, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../database/columns.ts';
+
+const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const images = pgTable('images', {
+  id: uuid().primaryKey(),
+  listImage: bytes().notNull(),
+  detailImage: bytes().notNull(),
+  createdAt: instant().notNull(),
+});

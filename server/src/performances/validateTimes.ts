@@ -1,0 +1,43 @@
+import { getFestivalDate, isWithinFestival } from '../festivals/festivalDays.ts';
+import type { ZonedFestival } from '../festivals/queries.ts';
+import { createValidationError, type FieldErrors } from '../http/errors.ts';
+import type { LineupSlotInput, PerformanceInput } from './schemas.ts';
+
+const END_BEFORE_START_MESSAGE = 'The end must be later than the start';
+
+function getSlotErrors(
+  slot: LineupSlotInput,
+  performance: PerformanceInput,
+  festival: ZonedFestival | null,
+): FieldErrors {
+  if (slot.endAt <= slot.startAt) {
+    return { endAt: END_BEFORE_START_MESSAGE };
+  }
+  if (festival) {
+    const isOnFestivalDay = isWithinFestival(
+      getFestivalDate(slot.startAt, festival.timeZone),
+      festival,
+    );
+    return isOnFestivalDay ? {} : { startAt: 'This set is outside the festival’s dates' };
+  }
+  if (slot.startAt < performance.startAt) {
+    return { startAt: 'This set starts before the show does' };
+  }
+  return slot.endAt > performance.endAt ? { endAt: 'This set ends after the show does' } : {};
+}
+
+/** Throws 422 unless each slot lies within the performance or, if there is one, within `festival`. */
+export function validateTimes(performance: PerformanceInput, festival: ZonedFestival | null): void {
+  if (performance.endAt <= performance.startAt) {
+    throw createValidationError({ endAt: END_BEFORE_START_MESSAGE });
+  }
+  const fieldErrors: FieldErrors = {};
+  for (const [index, slot] of performance.lineup.entries()) {
+    for (const [field, message] of Object.entries(getSlotErrors(slot, performance, festival))) {
+      fieldErrors[`lineup.${index}.${field}`] = message;
+    }
+  }
+  if (Object.keys(fieldErrors).length > 0) {
+    throw createValidationError(fieldErrors);
+  }
+}
