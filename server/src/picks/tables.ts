@@ -1,7 +1,6 @@
 import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.ts';
 import { instant } from '../database/columns.ts';
-import { lineupSlots } from '../performances/tables.ts';
 
 export const picks = pgTable(
   'picks',
@@ -9,9 +8,9 @@ export const picks = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    lineupSlotId: uuid()
-      .notNull()
-      .references(() => lineupSlots.id, { onDelete: 'cascade' }),
+    // No foreign key: a pick outlives its slot, so that its member is notified of the removal.
+    // Reads join `lineup_slots`, and `pruneNotificationData` deletes orphaned picks.
+    lineupSlotId: uuid().notNull(),
     createdAt: instant().notNull(),
   },
   table => [
