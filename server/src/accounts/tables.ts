@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns.ts';
 import type { User } from './schemas.ts';
 
@@ -16,5 +16,10 @@ export const users = pgTable(
     defaultLeadMin: integer().$type<User['defaultLeadMin']>().notNull().default(10),
     createdAt: instant().notNull(),
   },
-  table => [check('users_default_lead_min', sql`${table.defaultLeadMin} in (5, 10, 15, 30)`)],
+  table => [
+    check('users_default_lead_min', sql`${table.defaultLeadMin} in (5, 10, 15, 30)`),
+    uniqueIndex('users_password_email')
+      .on(sql`lower(${table.email})`)
+      .where(sql`${table.passwordHash} is not null`),
+  ],
 );

@@ -22,4 +22,10 @@ export const favoriteSchema = z
   ])
   .meta({ id: 'Favorite' });
 
+export const favoriteKeySchema = z.object({
+  targetType: z.enum(FAVORITE_TARGET_TYPES, { error: 'Choose an artist, show, venue or album' }),
+  targetId: idSchema,
+});
+
 export type Favorite = z.infer<typeof favoriteSchema>;
+export type FavoriteKey = z.infer<typeof favoriteKeySchema>;

@@ -2,6 +2,7 @@ import { index, pgTable, primaryKey, uuid, varchar } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.ts';
 import { performanceSnapshots } from '../catalog/tables.ts';
 import { instant } from '../database/columns.ts';
+import { MAX_BOOKING_NO_LENGTH, MAX_NOTE_LENGTH, MAX_SEAT_TEXT_LENGTH } from './schemas.ts';
 
 export const tickets = pgTable(
   'tickets',
@@ -14,9 +15,9 @@ export const tickets = pgTable(
     performanceId: uuid()
       .notNull()
       .references(() => performanceSnapshots.performanceId),
-    seatText: varchar({ length: 60 }).notNull(),
-    bookingNo: varchar({ length: 40 }),
-    note: varchar({ length: 1000 }),
+    seatText: varchar({ length: MAX_SEAT_TEXT_LENGTH }).notNull(),
+    bookingNo: varchar({ length: MAX_BOOKING_NO_LENGTH }),
+    note: varchar({ length: MAX_NOTE_LENGTH }),
     createdAt: instant().notNull(),
   },
   table => [
