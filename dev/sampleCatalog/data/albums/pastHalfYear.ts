@@ -1,0 +1,122 @@
+import type { AlbumSeed } from '../../types';
+
+export const PAST_HALF_YEAR_ALBUMS: AlbumSeed[] = [
+  {
+    title: 'Forty Coats on a Bed',
+    artistName: 'Low Tide Choir',
+    dayOffset: -97,
+    releaseType: 'album',
+    recordLabel: 'Pier Nine Recordings',
+    coverNumber: 20,
+    description: 'The whole choir in one room, on the coldest night of the year.',
+    trackList:
+      'Come In, Come In 3:26 | Breath Mark 3:10 | Mudflats 3:14 | Altos’ Revenge 3:15 | Round for Late Arrivals 4:46 | Hum 3:13 | Whose Scarf Is This 3:22 | Going-Home Song 4:07',
+  },
+  {
+    title: 'Odd Numbers',
+    artistName: 'Otis Vanterpool',
+    dayOffset: -104,
+    releaseType: 'album',
+    recordLabel: 'Upstairs Sound',
+    coverNumber: 64,
+    description: 'One side of Larch Street, door by door.',
+    trackList:
+      'No. 1 4:20 | No. 7 (Beware of Dog) 4:20 | No. 13 3:16 | No. 19, Forwarded 4:16 | No. 23 3:20 | No. 31, Signature Required 4:28 | No. 45 4:25',
+  },
+  {
+    title: 'Sugar Work',
+    artistName: 'Marzipan Ghost',
+    dayOffset: -111,
+    releaseType: 'ep',
+    recordLabel: 'Pier Nine Recordings',
+    coverNumber: 36,
+    description: 'Dubbed from tape to tape until only the sweetness was left.',
+    trackList: 'Almond 3:32 | Soft Crack 3:19 | Fondant Shroud 4:17 | Spun 3:32 | Aftertaste 2:50',
+  },
+  {
+    title: 'Itemized',
+    artistName: 'Brass Tax Refund',
+    dayOffset: -118,
+    releaseType: 'album',
+    recordLabel: 'Öresund Editions',
+    coverNumber: 65,
+    description: 'Recorded on the march, with the engineer walking backward.',
+    trackList:
+      'Gross Income 4:49 | Write It Off 3:28 | Audit Strut 4:11 | Dependents 3:30 | Late Filing 4:02 | Loophole 3:00 | The Check’s in the Mail 2:56',
+  },
+  {
+    title: 'Lock by Lock',
+    artistName: 'Hollis Thackeray',
+    dayOffset: -126,
+    releaseType: 'album',
+    recordLabel: 'Towpath Records',
+    coverNumber: 22,
+    description: 'A walking diary for voice and harmonium.',
+    trackList:
+      'Top Lock 4:17 | Towpath 3:22 | Handcart Hymn 2:58 | Heron 4:24 | The Long Pound 4:26 | Blisters 4:45 | Tunnel Song 2:56 | Sea Lock 4:36',
+  },
+  {
+    title: 'After You',
+    artistName: 'Polite Machinery',
+    dayOffset: -134,
+    releaseType: 'ep',
+    recordLabel: 'Substation',
+    coverNumber: null,
+    description: 'Four studies for drummer and saucepans.',
+    trackList: 'After You 5:01 | No, After You 6:29 | Colander 4:56 | Off by One 5:18',
+  },
+  {
+    title: 'Back on the Ninth',
+    artistName: 'Spare Key Society',
+    dayOffset: -143,
+    releaseType: 'album',
+    recordLabel: 'Loading Bay Tapes',
+    coverNumber: 51,
+    description: 'Made in two weeks at a stranger’s house, with their cat.',
+    trackList:
+      'Under the Mat 4:17 | Alarm Code 3:28 | Feed Twice Daily 4:43 | Your Records 2:52 | The Good Towels 4:15 | Neighbor Waves 2:55 | Fern, I’m Sorry 3:40 | As We Found It 4:16',
+  },
+  {
+    title: 'Before Tuning',
+    artistName: 'Ilse Okonkwo-Berg',
+    dayOffset: -152,
+    releaseType: 'album',
+    recordLabel: 'Substation',
+    coverNumber: 37,
+    description: 'Seven neglected pianos, heard for the last time as they were.',
+    trackList:
+      'School Hall Upright 5:26 | Pub Spinet 8:29 | Widower’s Grand 5:22 | Damp Basement 7:44 | Ferry Lounge 6:43 | Left in the Will 5:51 | A440 8:19',
+  },
+  {
+    title: 'Ice Machine',
+    artistName: 'Barley Moon Motel',
+    dayOffset: -161,
+    releaseType: 'ep',
+    recordLabel: 'Kitchen Table',
+    coverNumber: 53,
+    description: 'Duets through a thin wall.',
+    trackList:
+      'Room 4 4:36 | Separate Checks 3:59 | Ice Machine 3:41 | Do Not Disturb 3:17 | Late Checkout 3:19',
+  },
+  {
+    title: 'Chlorine',
+    artistName: 'Night Swim Club',
+    dayOffset: -171,
+    releaseType: 'single',
+    recordLabel: 'Substation',
+    coverNumber: 54,
+    description: 'The single that filled Club Meridian.',
+    trackList: 'Chlorine 4:13 | Chlorine (Tram Fourteen Remix) 4:20',
+  },
+  {
+    title: 'Four On, Four Off',
+    artistName: 'Hazard Pay Holiday',
+    dayOffset: -181,
+    releaseType: 'album',
+    recordLabel: 'Self-released',
+    coverNumber: 69,
+    description: 'Written on shift, shouted off it.',
+    trackList:
+      'Lights, No Siren 3:02 | Cold Coffee 4:50 | Frequent Caller 3:59 | Stairs Again 2:46 | Handover 3:47 | You Did Fine 3:24 | Sleep All Day 4:11 | Back In 3:52',
+  },
+];

@@ -1,0 +1,88 @@
+import type { ArtistSeed } from '../../types';
+
+export const ELECTRONIC_ARTISTS: ArtistSeed[] = [
+  {
+    name: 'Night Swim Club',
+    genre: 'Synth pop',
+    photoNumber: 4,
+    bio: 'Two former lifeguards making chlorine-bright pop for the walk home. Their late DJ sets at Club Meridian are where half of the scene first met the other half.',
+    members: { 'Lux Moreno': 'Vocals', 'Kai Sorensen': 'Synths' },
+  },
+  {
+    name: 'Small Hours',
+    genre: 'Electronic',
+    photoNumber: 22,
+    bio: 'Builds tracks from whatever he records between midnight and dawn: shutters, street sweepers, a fox in the recycling. No two sets share a sound.',
+    members: { 'Tariq Bello': 'Sampler, drum machines' },
+  },
+  {
+    name: 'Halogen Pony',
+    genre: 'Synth pop',
+    photoNumber: 9,
+    bio: 'Glitter, key changes and homemade light-up costumes that have tripped the fuses in three venues so far.',
+    members: { 'Dolly Reinhart': 'Vocals', 'Max Ferreira': 'Keytar', 'Quinn Adler': 'Drum pads' },
+  },
+  {
+    name: 'Mira Voltaine',
+    genre: 'Synth pop',
+    photoNumber: 2,
+    bio: 'Trained as an opera singer, employed as an electrician. She solders her own instruments and writes torch songs for them.',
+    members: { 'Mira Voltaine': 'Vocals, synths' },
+  },
+  {
+    name: 'Tram Fourteen',
+    genre: 'Electronic',
+    photoNumber: 12,
+    bio: 'Steady, rolling techno timed to a route that closed years ago. Each set runs from the depot to the terminus and calls at every stop.',
+    members: { 'Jurek Sobol': 'Modular synth', 'Alma Rios': 'Drum machines' },
+  },
+  {
+    name: 'Polite Machinery',
+    genre: 'Electronic',
+    photoNumber: 16,
+    bio: 'A drummer and a programmer, accompanied by nine solenoids tapping on kitchenware. The code is projected behind them, typos included.',
+    members: { 'Edda Nyström': 'Code', 'Femi Coker': 'Percussion' },
+  },
+  {
+    name: 'Fog Signal Office',
+    genre: 'Ambient',
+    photoNumber: 18,
+    bio: 'Long tones from a retired coast guard hut. Bring a cushion: most of the audience is lying down by the second piece.',
+    members: { 'Marit Eklund': 'Tape loops, organ' },
+  },
+  {
+    name: 'DJ Persimmon Hour',
+    genre: 'Electronic',
+    photoNumber: 10,
+    bio: 'Warm, unhurried house from the owner of Wexmouth’s last record shop. If you ask what a track is, she will sell it to you.',
+    members: { 'Soo-ah Lim': 'Decks' },
+  },
+  {
+    name: 'Cassette Aquarium',
+    genre: 'Ambient',
+    photoNumber: 20,
+    bio: 'Hydrophone recordings from the harbor, slowed down and answered on vibraphone. First commissioned for a dentist’s waiting room.',
+    members: { 'Benji Aoki': 'Four-track', 'Lark Simmons': 'Vibraphone' },
+  },
+  {
+    name: 'Neon Allotment',
+    genre: 'Synth pop',
+    photoNumber: 24,
+    bio: 'Deadpan electro-pop about growing vegetables, rivalry and the committee. Seed packets come with every record.',
+    members: { 'Gil Prosser': 'Vocals', 'Anita Bose': 'Synths' },
+  },
+  {
+    name: 'Ilse Okonkwo-Berg',
+    genre: 'Ambient',
+    photoNumber: 14,
+    bio: 'A piano tuner who records each instrument once before she fixes it. Her albums are made from those last out-of-tune minutes.',
+    members: { 'Ilse Okonkwo-Berg': 'Piano, electronics' },
+  },
+  {
+    name: 'Pocket Planetarium',
+    genre: 'Electronic',
+    photoNumber: null,
+    bio: 'Sweeping space epics played on three secondhand game consoles. The whole rig fits in a coat, and runs on batteries.',
+    members: { 'Arlo Finch': 'Handheld consoles' },
+  },
+];

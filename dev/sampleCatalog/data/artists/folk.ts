@@ -1,0 +1,106 @@
+import type { ArtistSeed } from '../../types';
+
+export const FOLK_ARTISTS: ArtistSeed[] = [
+  {
+    name: 'Juniper Radio',
+    genre: 'Folk',
+    photoNumber: 2,
+    bio: 'June Abernathy hosted the overnight show on community radio and began playing her own songs when nobody called in. Now they call in to ask for them. Plain-spoken, funny and tuned a little flat on purpose.',
+    members: { 'June Abernathy': 'Vocals, guitar' },
+  },
+  {
+    name: 'Moss & Marrow',
+    genre: 'Folk',
+    photoNumber: 16,
+    bio: 'Murder ballads and lullabies sung into one microphone. They collect verses from care homes up the valley and credit every singer who gave them one.',
+    members: { 'Edith Moss': 'Vocals, fiddle', 'Caleb Marrow': 'Vocals, banjo' },
+  },
+  {
+    name: 'Ada Fern',
+    genre: 'Singer-songwriter',
+    photoNumber: 6,
+    bio: 'A former court stenographer who still writes down exactly what people say. Her songs are short, and rooms go very quiet for them.',
+    members: { 'Ada Fern': 'Vocals, piano' },
+  },
+  {
+    name: 'Cold Porch',
+    genre: 'Alt-country',
+    photoNumber: 19,
+    bio: 'Country music for people who take the bus. Twelve years, four vans and one pedal steel that has been rescued from two floods.',
+    members: {
+      'Wade Kessler': 'Vocals, guitar',
+      'Lorna Tate': 'Pedal steel',
+      'Gus Delgado': 'Bass',
+      'Birdie Shaw': 'Drums',
+    },
+  },
+  {
+    name: 'Anaïs Brévart',
+    genre: 'Singer-songwriter',
+    photoNumber: 10,
+    bio: 'Sings in French when she is telling the truth and in English when she is being polite. Nylon strings, a loop pedal and long, very good introductions.',
+    members: { 'Anaïs Brévart': 'Vocals, guitar' },
+  },
+  {
+    name: 'Hollis Thackeray',
+    genre: 'Singer-songwriter',
+    photoNumber: 14,
+    bio: 'Walked the length of the old canal with a harmonium on a handcart and wrote a song at every lock. Tours the same way when the schedule allows.',
+    members: { 'Hollis Thackeray': 'Vocals, harmonium' },
+  },
+  {
+    name: 'The Almanac Sisters',
+    genre: 'Folk',
+    photoNumber: 21,
+    bio: 'Two sisters and a neighbor, singing planting advice and weather lore in close harmony. They prefer stairwells to stages.',
+    members: {
+      'Nell Varga': 'Vocals',
+      'Iris Varga': 'Vocals, dulcimer',
+      'Thea Boone': 'Vocals, drum',
+    },
+  },
+  {
+    name: 'Sørlandet Mail Boat',
+    genre: 'Folk',
+    photoNumber: 1,
+    bio: 'Dance tunes from the south coast of Norway, learned from a grandfather’s tapes and sped up for bars. They will teach you the steps.',
+    members: {
+      'Sigrid Aasland': 'Hardanger fiddle',
+      'Eirik Tveit': 'Accordion',
+      'Maya Ross': 'Double bass',
+    },
+  },
+  {
+    name: 'Barley Moon Motel',
+    genre: 'Alt-country',
+    photoNumber: 20,
+    bio: 'Divorced in the third year of the band and better at duets ever since. Each song takes place in a different room of the same motel.',
+    members: { 'Rosalind Cruz': 'Vocals, guitar', 'Dale Whitaker': 'Vocals, dobro' },
+  },
+  {
+    name: 'Tobias Quillfeather',
+    genre: 'Singer-songwriter',
+    photoNumber: null,
+    bio: 'A school librarian with a fingerpicking style of his own and a weakness for eleven-verse songs about minor historical figures.',
+    members: { 'Tobias Quillfeather': 'Vocals, guitar' },
+  },
+  {
+    name: 'Two Dog Weather',
+    genre: 'Alt-country',
+    photoNumber: 5,
+    bio: 'Back-porch bluegrass that wandered indoors. The dogs are real, come to most shows and sleep through the fast ones.',
+    members: { 'Hank Osei': 'Vocals, guitar', 'Marlene Fitch': 'Mandolin', 'Joaquin Bell': 'Bass' },
+  },
+  {
+    name: 'Odile & the Tollkeepers',
+    genre: 'Folk',
+    photoNumber: 23,
+    bio: 'Drones, stomping and songs about bridges. What begins as a history lesson usually ends with the chairs stacked against the wall.',
+    members: {
+      'Odile Marchand': 'Vocals',
+      'Bram de Wit': 'Hurdy-gurdy',
+      'Sasha Orlov': 'Bouzouki',
+      'Kit Lacey': 'Percussion',
+    },
+  },
+];

@@ -1,0 +1,112 @@
+import type { ArtistSeed } from '../../types';
+
+export const ROCK_ARTISTS: ArtistSeed[] = [
+  {
+    name: 'Tin Lantern',
+    genre: 'Garage',
+    photoNumber: 17,
+    bio: 'Fuzz, a wheezing organ and a singer who treats every set as his last. They record in one take and have been banned from, then invited back to, most rooms in town.',
+    members: { 'Ricky Salas': 'Vocals, guitar', 'Bo Jennings': 'Organ', 'Tess Malone': 'Drums' },
+  },
+  {
+    name: 'Rent Strike Picnic',
+    genre: 'Punk',
+    photoNumber: 3,
+    bio: 'Four tenants of the same leaking building. The first seven-inch was a list of repairs, and the landlord has since fixed two of them.',
+    members: {
+      'Dee Kowalski': 'Vocals',
+      'Amara Diallo': 'Guitar',
+      'Lou Tran': 'Bass',
+      'Mick Farrow': 'Drums',
+    },
+  },
+  {
+    name: 'Concrete Lido',
+    genre: 'Post-punk',
+    photoNumber: 7,
+    bio: 'Dry, spoken verses about civic architecture over bass lines you could park on. Far more danceable than that sounds.',
+    members: {
+      'Vera Stanek': 'Vocals',
+      'Owen Pryce': 'Guitar',
+      'Malik Sow': 'Bass',
+      'Jude Harker': 'Drums',
+    },
+  },
+  {
+    name: 'Dial Tone Saints',
+    genre: 'Garage',
+    photoNumber: 24,
+    bio: 'Two former call center workers singing through telephone handsets. Your patience is appreciated, but will not be needed.',
+    members: { 'Connie Vale': 'Vocals, guitar', 'Ray Mbeki': 'Drums' },
+  },
+  {
+    name: 'Wasp Hotel',
+    genre: 'Punk',
+    photoNumber: 13,
+    bio: 'Formed at a youth club workshop and barely old enough for the venues they fill. A full set lasts about as long as a bus ride.',
+    members: { 'Frankie Doyle': 'Vocals, bass', 'Suki Rao': 'Guitar', 'Nate Bloom': 'Drums' },
+  },
+  {
+    name: 'Ministry of Stairs',
+    genre: 'Post-punk',
+    photoNumber: 17,
+    bio: 'Gray suits, strip lights and songs written as office memos. Audience members are issued a numbered form at the door.',
+    members: { 'Alban Frost': 'Vocals, synth', 'Ida Keller': 'Bass', 'Rohan Mehta': 'Drums' },
+  },
+  {
+    name: 'Carry the Seven',
+    genre: 'Math rock',
+    photoNumber: 21,
+    bio: 'Tapped guitar in time signatures that they announce beforehand, as a courtesy. Two of the three really do teach math.',
+    members: { 'Wen Zhao': 'Guitar', 'Isaac Perlman': 'Bass', 'Dara Quinlan': 'Drums' },
+  },
+  {
+    name: 'Gravel Pit Prom',
+    genre: 'Indie rock',
+    photoNumber: 19,
+    bio: 'Big choruses about a small town, by four people who swore they would leave it. The unofficial house band of Kestrel Falls.',
+    members: {
+      'Shay Donovan': 'Vocals, guitar',
+      'Lena Fisk': 'Guitar',
+      'Andre Moreau': 'Bass',
+      'Pip Sandhu': 'Drums',
+    },
+  },
+  {
+    name: 'Spare Key Society',
+    genre: 'Indie rock',
+    photoNumber: 15,
+    bio: 'A rotating cast of house sitters that settled into a band. Every record is made in somebody else’s living room, with the plants watered.',
+    members: {
+      'Nico Alvarez': 'Vocals, guitar',
+      'Tamsin Roe': 'Keys',
+      'Eli Strand': 'Bass',
+      'Gwen Ito': 'Drums',
+    },
+  },
+  {
+    name: 'Hazard Pay Holiday',
+    genre: 'Indie rock',
+    photoNumber: 1,
+    bio: 'Two paramedics and a dispatcher, shouting it out on their days off. Tender songs played much too hard.',
+    members: { 'Corin Blake': 'Vocals, guitar', 'Mina Farouk': 'Bass', 'Stu Lindgren': 'Drums' },
+  },
+  {
+    name: 'Forklift Ballet',
+    genre: 'Math rock',
+    photoNumber: 4,
+    bio: 'Heavy things moved with great precision. The duo set up on the floor, in the middle of the room, in high-visibility vests.',
+    members: { 'Zed Pawlak': 'Baritone guitar', 'Oona Kearney': 'Drums' },
+  },
+  {
+    name: 'Overdue Atlas',
+    genre: 'Indie rock',
+    photoNumber: 17,
+    bio: 'Road songs about countries that have since changed their names, taken from a library book that Robin borrowed at nine and has no plans to return.',
+    members: {
+      'Robin Achterberg': 'Vocals, guitar',
+      'Celia Nunes': 'Bass',
+      'Yusuf Demir': 'Drums',
+    },
+  },
+];
