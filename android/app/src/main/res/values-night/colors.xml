@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#6FD0D3</color>
+</resources>
