@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { Express } from 'express';
 import type { Dependencies } from './dependencies.ts';
+import { startWorkers } from './pushes/workers.ts';
 
 const DRAIN_TIMEOUT_MS = 20_000;
 
@@ -9,6 +10,7 @@ export async function startServer(app: Express, dependencies: Dependencies): Pro
   const { config, database, jobQueue, logger, pushSender } = dependencies;
   const server = app.listen(config.PORT, config.HOST);
   await once(server, 'listening');
+  const stopWorkers = startWorkers(dependencies);
   logger.info({ address: server.address() }, 'Server listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
@@ -16,8 +18,8 @@ export async function startServer(app: Express, dependencies: Dependencies): Pro
   setTimeout(() => {
     server.closeAllConnections();
   }, DRAIN_TIMEOUT_MS).unref();
-  await once(server.close(), 'close');
-  await jobQueue.stop({ timeout: DRAIN_TIMEOUT_MS });
+  await Promise.all([once(server.close(), 'close'), stopWorkers()]);
+  await jobQueue.stop();
   pushSender?.close();
   await database.$client.end();
 }

@@ -1,22 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { defineRoute, type Route } from '../http/defineRoute.ts';
-import { instantSchema } from '../http/fieldSchemas.ts';
-import { createPageSchema, findPage, pageQuerySchema, type PageOrder } from '../http/pagination.ts';
+import { findNewestFirstPage } from '../http/findNewestFirstPage.ts';
+import { createPageSchema, pageQuerySchema } from '../http/pagination.ts';
 import { findNotifications, markNotificationsRead } from './queries.ts';
-import {
-  memberNotificationSchema,
-  notificationsReadInputSchema,
-  type MemberNotification,
-} from './schemas.ts';
+import { memberNotificationSchema, notificationsReadInputSchema } from './schemas.ts';
 import { notifications } from './tables.ts';
-
-const NEWEST_FIRST_ORDER: PageOrder<MemberNotification> = {
-  column: notifications.createdAt,
-  idColumn: notifications.id,
-  direction: 'desc',
-  valueSchema: instantSchema,
-  getValue: notification => notification.createdAt,
-};
 
 export const notificationRoutes: Route[] = [
   defineRoute({
@@ -27,10 +15,10 @@ export const notificationRoutes: Route[] = [
     query: pageQuerySchema,
     response: createPageSchema(memberNotificationSchema),
     handle: ({ query, session }, { database }) =>
-      findPage(
+      findNewestFirstPage(
         selection => findNotifications(database, selection),
         eq(notifications.userId, session.userId),
-        NEWEST_FIRST_ORDER,
+        notifications,
         query,
       ),
   }),
