@@ -14,8 +14,7 @@ const ID_KINDS = [
   'setlist',
   'news',
   'ticket',
-  'user',
-  'created',
+  'generated',
 ] as const;
 const NOON_HOUR = 12;
 
