@@ -91,6 +91,18 @@ describe('matching', () => {
     expect(await searchPerformanceTitles('midsumer')).toEqual(['Midsummer Social']);
   });
 
+  test('omits similar names when one contains the query', async () => {
+    await createArtists(['Paper Harbor', 'Paper Harbour']);
+
+    expect(await searchArtistNames('paper harbor')).toEqual(['Paper Harbor']);
+  });
+
+  test('omits distant names when one is close to the query', async () => {
+    await createArtists(['Paper Harbor', 'Paper Hats']);
+
+    expect(await searchArtistNames('paper harbour')).toEqual(['Paper Harbor']);
+  });
+
   test('forgives no typo below three characters', async () => {
     await createArtists(['바람']);
 
@@ -115,8 +127,8 @@ describe('matching', () => {
 });
 
 describe('order', () => {
-  test('lists exact, prefix, word prefix, substring and fuzzy matches in that order', async () => {
-    const names = ['Harbor', 'Harbor Lights', 'Dry Harbor', 'Coldharbor', 'A Harbour'];
+  test('lists exact, prefix, word prefix and substring matches in that order', async () => {
+    const names = ['Harbor', 'Harbor Lights', 'Dry Harbor', 'Coldharbor'];
     await createArtists(names.toSorted());
 
     expect(await searchArtistNames('harbor')).toEqual(names);
