@@ -13,7 +13,7 @@ const DEFAULT_FIELDS: { [Name in ResourceName]: Partial<ApiState['catalog'][Name
     city: '',
     capacity: null,
     photoUrl: null,
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   },
   albums: {
     additionalArtistIds: [],

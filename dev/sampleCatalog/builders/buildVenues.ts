@@ -3,7 +3,7 @@ import { VENUES } from '../data/venues';
 import { buildCatalogFields, getArtworkUrl } from '../sampleFields';
 
 export function buildVenues(now: Date): Venue[] {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   return VENUES.map(({ photoNumber, ...fields }, index) => ({
     ...buildCatalogFields('venue', index, now),
     ...fields,
