@@ -23,11 +23,21 @@ function restrictImports(files, directories, packages = []) {
 }
 
 export default defineConfig(
-  { ignores: ['android/', 'ios/', 'server/', 'build/', '.expo/', '**/*.generated.ts'] },
+  {
+    ignores: [
+      'android/',
+      'ios/',
+      'server/',
+      'build/',
+      '.expo/',
+      'test-results/',
+      '**/*.generated.ts',
+    ],
+  },
   eslint.configs.recommended,
   reactHooks.configs.flat.recommended,
   {
-    files: ['*.config.js', '.prettierrc.js'],
+    files: ['*.config.js', '.prettierrc.js', '**/*.cjs'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: false, process: false } },
   },
   { files: ['**/*.ts', '**/*.tsx'], extends: [typescriptEslint.configs.strict] },
@@ -39,12 +49,19 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // Redux declares `getState` and its listener API as methods, although none uses `this`.
+      '@typescript-eslint/unbound-method': 'off',
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
+  // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   restrictImports(['index.js', 'services/native/**'], ['screens', 'store']),
   restrictImports(['App.tsx', 'screens/**', 'navigation/**'], ['services/native']),

@@ -39,3 +39,10 @@ export type Song = ApiSchemas['Song'];
 export type SyncPage = ApiSchemas['SyncPage'];
 export type SyncWindow = ApiSchemas['SyncWindow'];
 export type Venue = ApiSchemas['Venue'];
+
+export type AuthResult = ApiSchemas['AuthResult'];
+export type Favorite = ApiSchemas['Favorite'];
+export type LeadMin = User['defaultLeadMin'];
+export type Ticket = ApiSchemas['Ticket'];
+export type TimetablePick = ApiSchemas['TimetablePick'];
+export type User = ApiSchemas['User'];

@@ -1,0 +1,83 @@
+import { isSameMinute } from 'date-fns';
+import { asyncNoop } from 'es-toolkit';
+import type {
+  Clock,
+  KeyValueStorage,
+  Subscribe,
+  SystemActions,
+  TokenStore,
+} from '../../services/system';
+import type { FakeDevice } from './fakeDevice';
+
+const CLOCK_POLL_INTERVAL_MS = 1000;
+
+/** Returns `action` as an asynchronous function, as native modules expose theirs. */
+export function toAsync<Parameters extends unknown[], Result>(
+  action: (...parameters: Parameters) => Result,
+): (...parameters: Parameters) => Promise<Result> {
+  return (...parameters) => new Promise(resolve => resolve(action(...parameters)));
+}
+
+/** Stores values as the properties of `entries`: a plain object, or `localStorage`. */
+export function createFakeStorage(entries: Record<string, string>): KeyValueStorage {
+  return {
+    getAllKeys: toAsync(() => Object.keys(entries)),
+    getMany: toAsync(keys => Object.fromEntries(keys.map(key => [key, entries[key] ?? null]))),
+    setMany: toAsync(newEntries => void Object.assign(entries, newEntries)),
+    removeMany: toAsync(keys => keys.forEach(key => Reflect.deleteProperty(entries, key))),
+  };
+}
+
+export function createFakeTokenStore(device: FakeDevice): TokenStore {
+  return {
+    getToken: toAsync(() => device.getState().sessionToken),
+    setToken: toAsync(sessionToken => device.setState({ sessionToken })),
+    clearToken: toAsync(() => device.setState({ sessionToken: null })),
+  };
+}
+
+export function createFakeClock(device: FakeDevice): Clock {
+  return {
+    getNow: device.getNow,
+    onTick(listener) {
+      let lastTickTime = device.getNow();
+      function tickOnNewMinute(): void {
+        if (!isSameMinute(lastTickTime, device.getNow())) {
+          lastTickTime = device.getNow();
+          listener();
+        }
+      }
+      const timer = setInterval(tickOnNewMinute, CLOCK_POLL_INTERVAL_MS);
+      const unsubscribe = device.stateChanges.subscribe(tickOnNewMinute);
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
+    },
+  };
+}
+
+export function createFakeConnectivitySubscription(device: FakeDevice): Subscribe<boolean> {
+  return listener => {
+    listener(device.getState().isOnline);
+    return device.stateChanges.subscribe(({ isOnline }) => {
+      if (isOnline !== undefined) {
+        listener(isOnline);
+      }
+    });
+  };
+}
+
+export function recordOpenedUrl(device: FakeDevice, url: string): void {
+  device.setState({ openedUrls: [...device.getState().openedUrls, url] });
+}
+
+export function createFakeSystemActions(device: FakeDevice): SystemActions {
+  return {
+    copyText: toAsync(clipboardText => device.setState({ clipboardText })),
+    hideLaunchScreen: asyncNoop,
+    openAppSettings: toAsync(() => recordOpenedUrl(device, 'app-settings:')),
+    openUrl: toAsync(url => recordOpenedUrl(device, url)),
+    prefetchImages: asyncNoop,
+  };
+}

@@ -1,0 +1,33 @@
+export type Unsubscribe = () => void;
+export type Subscribe<Event = void> = (listener: (event: Event) => void) => Unsubscribe;
+
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<string[]>;
+  getMany: (keys: string[]) => Promise<Record<string, string | null>>;
+  /** Writes all of `entries` or none. */
+  setMany: (entries: Record<string, string>) => Promise<void>;
+  removeMany: (keys: string[]) => Promise<void>;
+}
+
+export interface TokenStore {
+  getToken: () => Promise<string | null>;
+  setToken: (token: string) => Promise<void>;
+  clearToken: () => Promise<void>;
+}
+
+export interface Clock {
+  /** Milliseconds since the epoch. */
+  getNow: () => number;
+  /** Fires at the start of each minute. */
+  onTick: Subscribe;
+}
+
+export interface SystemActions {
+  copyText: (text: string) => Promise<void>;
+  hideLaunchScreen: () => Promise<void>;
+  openAppSettings: () => Promise<void>;
+  /** Opens `url` in another app. Rejects if none handles it. */
+  openUrl: (url: string) => Promise<void>;
+  /** Downloads `urls` to the image cache. Never rejects. */
+  prefetchImages: (urls: string[]) => Promise<void>;
+}
