@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const pushRegistrationSlice = createSlice({
+  name: 'pushRegistration',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const reminderChooserSlice = createSlice({
+  name: 'reminderChooser',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,13 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { AppServices } from '../services/AppServices';
+import type { rootReducer } from './rootReducer';
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, AppServices, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, AppServices>;
