@@ -1,0 +1,40 @@
+import { memo, type ReactElement } from 'react';
+import type { Album } from '../../services/api/types';
+import { AppText } from '../../theme/AppText';
+import { Row } from '../../theme/primitives';
+import { Artwork } from '../artwork/Artwork';
+import { Badge } from '../controls/Badge';
+import { FavoriteButton } from '../controls/FavoriteButton';
+import { UnseenDot } from '../controls/UnseenDot';
+import { MediaRow } from '../lists/MediaRow';
+import { useAlbumSummary } from './useAlbumSummary';
+
+export const AlbumRow = memo(function AlbumRow({
+  album,
+  isUnseen,
+}: {
+  album: Album;
+  isUnseen?: boolean;
+}): ReactElement {
+  const { artistNames, releaseLine, liveLabel, openAlbum } = useAlbumSummary(album);
+  return (
+    <MediaRow
+      artwork={<Artwork id={album.id} name={album.title} imageUrl={album.coverUrl} width={68} />}
+      overline={
+        <>
+          <Row $gap={4}>
+            {isUnseen && <UnseenDot label="New" />}
+            <AppText variant="captionStrong" color="accent">
+              {releaseLine}
+            </AppText>
+          </Row>
+          {liveLabel ? <Badge label={liveLabel} /> : null}
+        </>
+      }
+      title={album.title}
+      subtitle={artistNames}
+      trailing={<FavoriteButton targetType="album" target={album} />}
+      onPress={openAlbum}
+    />
+  );
+});

@@ -1,0 +1,84 @@
+import { Image } from 'expo-image';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import styled from 'styled-components/native';
+import { useServices } from '../../hooks/useServices';
+import { useAppSelector } from '../../hooks/useStore';
+import { resolveImageUrl, type ImageSize } from '../../services/api/resolveImageUrl';
+import { selectIsOnline } from '../../store/deviceSlice';
+import { RADIUS } from '../../theme/metrics';
+import { FallbackTile } from './FallbackTile';
+
+/** What artwork stands for. `id` and `name` give the fallback tile its color and initials. */
+export interface ArtworkSubject {
+  id: string;
+  name: string;
+  imageUrl: string | null;
+}
+
+interface ArtworkProps extends ArtworkSubject, PropsWithChildren {
+  /** Without it, the artwork fills the available width. */
+  width?: number;
+  aspectRatio?: number;
+  shape?: keyof typeof BORDER_RADII;
+  imageSize?: ImageSize;
+  blurRadius?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+const BORDER_RADII = { square: 0, rounded: RADIUS.control, circle: 999 };
+
+/** An image, or the fallback tile when there is none or it cannot load. `children` lie on top. */
+export function Artwork({
+  id,
+  name,
+  imageUrl,
+  width,
+  aspectRatio = 1,
+  shape = 'rounded',
+  imageSize = 'list',
+  blurRadius,
+  style,
+  children,
+}: ArtworkProps): ReactElement {
+  const { baseUrl } = useServices().api;
+  const isOnline = useAppSelector(selectIsOnline);
+  // A failure counts only under the connectivity that it occurred in, so reconnecting retries.
+  const [failures, setFailures] = useState({ isOnline, urls: [] as string[] });
+  const failedUrls = failures.isOnline === isOnline ? failures.urls : [];
+
+  // Offline, the list size is often cached when the detail size is not.
+  const listUrl = imageUrl && resolveImageUrl(imageUrl, 'list', baseUrl);
+  const preferredUrl = imageUrl && resolveImageUrl(imageUrl, imageSize, baseUrl);
+  const url = [preferredUrl, listUrl].find(
+    candidate => candidate && !failedUrls.includes(candidate),
+  );
+
+  return (
+    <Frame
+      style={[{ width: width ?? '100%', aspectRatio, borderRadius: BORDER_RADII[shape] }, style]}
+    >
+      {url ? (
+        <Image
+          alt=""
+          source={url}
+          placeholder={url === listUrl ? undefined : { uri: listUrl ?? undefined }}
+          placeholderContentFit="cover"
+          recyclingKey={id}
+          cachePolicy="memory-disk"
+          blurRadius={blurRadius}
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailures({ isOnline, urls: [...failedUrls, url] })}
+        />
+      ) : (
+        <FallbackTile id={id} name={blurRadius ? null : name} />
+      )}
+      {children}
+    </Frame>
+  );
+}
+
+const Frame = styled.View`
+  overflow: hidden;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;

@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { AppText } from '../../theme/AppText';
+import { HEADER_HEIGHT, SCREEN_MARGIN } from '../../theme/metrics';
+import { Fill, Row } from '../../theme/primitives';
+import { IconButton } from '../controls/IconButton';
+
+/** Icon buttons have their own padding, so the bar's is less than the screen margin. */
+const BAR_PADDING = 6;
+
+/** A bar below the status bar, for a header that the two below do not cover. */
+export function HeaderBar({ children }: PropsWithChildren): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return <Bar style={{ marginTop: top }}>{children}</Bar>;
+}
+
+export function BackButton(): ReactElement {
+  const navigation = useAppNavigation();
+  return <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />;
+}
+
+/** The header of a tab. `children` are its icon buttons. */
+export function TabHeader({
+  title,
+  children,
+}: PropsWithChildren<{ title: ReactNode }>): ReactElement {
+  return (
+    <HeaderBar>
+      <Title>
+        <AppText role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
+      </Title>
+      {children}
+    </HeaderBar>
+  );
+}
+
+/** The header of a pushed screen. `children` are its icon buttons. */
+export function StackHeader({
+  title,
+  children,
+}: PropsWithChildren<{ title?: string }>): ReactElement {
+  return (
+    <HeaderBar>
+      <BackButton />
+      <Title>
+        {title ? (
+          <AppText role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </AppText>
+        ) : null}
+      </Title>
+      <Row $gap={4}>{children}</Row>
+    </HeaderBar>
+  );
+}
+
+const Bar = styled(Row)`
+  min-height: ${HEADER_HEIGHT}px;
+  padding: 0 ${BAR_PADDING}px;
+`;
+
+const Title = styled(Fill)`
+  padding: 0 4px 0 ${SCREEN_MARGIN - BAR_PADDING}px;
+`;

@@ -1,0 +1,58 @@
+import { memo, type ReactElement } from 'react';
+import { formatEventDay, formatTime } from '../../formatters/dates';
+import { PERFORMANCE_TYPE_LABELS } from '../../formatters/performances';
+import { joinDetails } from '../../formatters/text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useStore';
+import type { Performance } from '../../services/api/types';
+import {
+  selectPerformanceArtworkUrl,
+  selectVenuesById,
+} from '../../store/catalog/catalogSelectors';
+import { selectToday } from '../../store/deviceSlice';
+import { AppText } from '../../theme/AppText';
+import { Artwork } from '../artwork/Artwork';
+import { Badge } from '../controls/Badge';
+import { FavoriteButton } from '../controls/FavoriteButton';
+import { MediaRow } from '../lists/MediaRow';
+import { StatusBadge } from './StatusBadge';
+
+interface PerformanceRowProps {
+  performance: Performance;
+  /** For a list of one day: omits the date, and adds the type and the price. */
+  isDayKnown?: boolean;
+  /** Replaces the show's start, such as with the time of one artist's festival set. */
+  startAt?: string;
+}
+
+export const PerformanceRow = memo(function PerformanceRow({
+  performance,
+  isDayKnown = false,
+  startAt = performance.startAt,
+}: PerformanceRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useAppSelector(selectToday);
+  const imageUrl = useAppSelector(state => selectPerformanceArtworkUrl(state, performance));
+  const venueName = useAppSelector(state => selectVenuesById(state)[performance.venueId]?.name);
+  const { id, title, type, status, priceText } = performance;
+
+  return (
+    <MediaRow
+      artwork={<Artwork id={id} name={title} imageUrl={imageUrl} width={68} />}
+      overline={
+        <>
+          <AppText variant="captionStrong" color="accent">
+            {joinDetails(!isDayKnown && formatEventDay(startAt, today), formatTime(startAt))}
+          </AppText>
+          {isDayKnown && type !== 'gig' && <Badge label={PERFORMANCE_TYPE_LABELS[type]} />}
+          <StatusBadge status={status} />
+        </>
+      }
+      title={title}
+      subtitle={joinDetails(venueName, isDayKnown && priceText)}
+      isStruckThrough={status === 'cancelled'}
+      trailing={<FavoriteButton targetType="performance" target={performance} />}
+      onPress={() => navigation.navigate('Performance', { performanceId: id })}
+    />
+  );
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { AppText } from '../../theme/AppText';
+import { Column } from '../../theme/primitives';
+import { OutlineButton, type ButtonAction } from '../controls/buttons';
+import { Icon, type IconName } from '../controls/Icon';
+
+interface MessageStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+}
+
+/** Stands in for content that is empty or unavailable: says why, and offers the next step. */
+export function MessageState({ icon, title, message, action }: MessageStateProps): ReactElement {
+  return (
+    <Container $gap={16}>
+      <Disc>
+        <Icon name={icon} size={34} color="accent" />
+      </Disc>
+      <Column $gap={8}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {message}
+          </AppText>
+        ) : null}
+      </Column>
+      {action && <OutlineButton label={action.label} onPress={() => action.onPress()} />}
+    </Container>
+  );
+}
+
+const Container = styled(Column)`
+  padding: 48px 40px;
+`;
+
+const Disc = styled.View`
+  align-self: center;
+  padding: 19px;
+  border-radius: 36px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;

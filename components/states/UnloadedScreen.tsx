@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import type { Loadable } from '../../hooks/useEntities';
+import { Screen } from '../../theme/primitives';
+import { StackHeader } from '../layout/headers';
+import { LoadErrorState, NotFoundState } from './commonStates';
+import { DetailSkeleton } from './skeletons';
+
+type UnloadedScreenProps = Exclude<Loadable<unknown>, { status: 'ready' }> & {
+  /** Such as "this album". */
+  subject: string;
+  skeleton?: ReactNode;
+};
+
+/** A detail screen whose entity is loading, missing or unreachable. */
+export function UnloadedScreen({
+  status,
+  retry,
+  subject,
+  skeleton = <DetailSkeleton />,
+}: UnloadedScreenProps): ReactElement {
+  return (
+    <Screen>
+      <StackHeader />
+      <ScrollView>
+        {status === 'loading' && skeleton}
+        {status === 'notFound' && <NotFoundState subject={subject} />}
+        {status === 'error' && <LoadErrorState subject={subject} onRetry={retry} />}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { BricolageGrotesque_700Bold } from '@expo-google-fonts/bricolage-grotesque/700Bold';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+
+export const FONT_SOURCES = { BricolageGrotesque_700Bold, Inter_400Regular, Inter_600SemiBold };
