@@ -1,0 +1,33 @@
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import {
+  RowsSkeleton,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonLines,
+} from '../../components/states/skeletons';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectAlbumLayout } from '../../store/albums/albumFeedSlice';
+import { Fill, Row } from '../../theme/primitives';
+
+export function AlbumFeedSkeleton(): ReactElement {
+  const layout = useAppSelector(selectAlbumLayout);
+  if (layout === 'list') {
+    return <RowsSkeleton />;
+  }
+  return (
+    <Skeleton>
+      <SkeletonBlock width={120} height={24} />
+      {range(2).map(rowIndex => (
+        <Row key={rowIndex} $gap={12}>
+          {range(2).map(columnIndex => (
+            <Fill key={columnIndex} $gap={12}>
+              <SkeletonBlock aspectRatio={1} />
+              <SkeletonLines />
+            </Fill>
+          ))}
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}

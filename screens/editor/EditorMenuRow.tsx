@@ -1,0 +1,3 @@
+export function EditorMenuRow(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { TabHeader } from '../../components/layout/headers';
+
+export function YouScreen(): ReactElement {
+  return <TabHeader title="You" />;
+}

@@ -1,0 +1,3 @@
+export function ReminderChooserSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RemindersMenuRow(): null {
+  return null;
+}

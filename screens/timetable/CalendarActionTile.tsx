@@ -1,0 +1,5 @@
+import type { Performance } from '../../services/api/types';
+
+export function CalendarActionTile(props: { performance: Performance }): null {
+  return null;
+}

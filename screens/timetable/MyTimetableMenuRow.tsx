@@ -1,0 +1,3 @@
+export function MyTimetableMenuRow(): null {
+  return null;
+}

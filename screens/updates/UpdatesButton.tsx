@@ -1,0 +1,3 @@
+export function UpdatesButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UpdatesMenuRow(): null {
+  return null;
+}
