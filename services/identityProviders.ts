@@ -1,9 +1,9 @@
-export interface IdentityCredential {
-  identityToken: string;
-  nonce?: string;
-  authorizationCode?: string;
-  displayName?: string;
-}
+import type { ApiSchemas } from './api/types';
+
+export type ProviderName = ApiSchemas['OAuthInput']['provider'];
+
+/** A field that the provider did not supply is omitted, because the server refuses null. */
+export type IdentityCredential = Omit<ApiSchemas['OAuthInput'], 'provider'>;
 
 export interface IdentityProvider {
   /** Shows the provider's sign-in. Resolves to null if the user cancels. */
@@ -11,4 +11,4 @@ export interface IdentityProvider {
 }
 
 /** A provider that this build or platform does not support is absent. */
-export type IdentityProviders = Partial<Record<'apple' | 'google', IdentityProvider>>;
+export type IdentityProviders = Partial<Record<ProviderName, IdentityProvider>>;
