@@ -43,21 +43,22 @@ export function findVisibleAlbums(database: Database, selection: Selection): Pro
 }
 
 function selectAlbumIdsByArtist(artistCondition: SQL): SQL {
-  const artistIds = sql`select id from artists where ${isArtistVisible} and ${artistCondition}`;
+  const artistIds = sql`select id from artists where ${artistCondition}`;
   return sql`select id from albums where artist_id in (${artistIds})
     union all select album_id from additional_album_artists where artist_id in (${artistIds})`;
 }
 
 /** Matches albums with a visible main or additional artist that meets `artistCondition`. */
 export function hasAlbumArtist(artistCondition: SQL): SQL {
-  return sql`albums.id in (${selectAlbumIdsByArtist(artistCondition)})`;
+  return sql`albums.id in (${selectAlbumIdsByArtist(sql`${isArtistVisible} and ${artistCondition}`)})`;
 }
 
 /** Matches albums whose title, track titles or artist names contain `query`. */
-export function matchesAlbumQuery(query: string): SQL {
+export function matchesAlbumQuery(query: string, isArtistSearched = isArtistVisible): SQL {
+  const matchesArtist = sql`${isArtistSearched} and ${containsSearchText(artists.searchText, query)}`;
   return sql`albums.id in (
     select id from albums where ${containsSearchText(albums.searchText, query)}
-    union all ${selectAlbumIdsByArtist(containsSearchText(artists.searchText, query))})`;
+    union all ${selectAlbumIdsByArtist(matchesArtist)})`;
 }
 
 export async function saveAlbum(

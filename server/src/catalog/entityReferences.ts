@@ -11,7 +11,7 @@ interface ReferenceSource {
   isVisible: SQL;
 }
 
-const REFERENCE_SOURCES: Record<EntityType, ReferenceSource> = {
+export const REFERENCE_SOURCES: Record<EntityType, ReferenceSource> = {
   artist: {
     table: sql`artists`,
     title: sql`name`,
@@ -56,21 +56,36 @@ const REFERENCE_SOURCES: Record<EntityType, ReferenceSource> = {
   },
 };
 
-/** Returns the type, title and image of each of `ids` that `audience` can see, in `ids` order. */
-export async function findEntityReferences(
+async function selectReferences(
   database: Database,
   ids: string[],
-  audience: Audience,
+  getCondition: (source: ReferenceSource) => SQL,
 ): Promise<EntityReference[]> {
   const idArray = sql`${sql.param(ids)}::uuid[]`;
   const selects = Object.entries(REFERENCE_SOURCES).map(
     ([entityType, source]) => sql`
       select ${entityType}::text as "entityType", id, ${source.title} as title, ${source.imageUrl} as "imageUrl"
       from ${source.table}
-      where id = any(${idArray}) and ${audience === 'editor' ? sql`true` : source.isVisible}`,
+      where id = any(${idArray}) and ${getCondition(source)}`,
   );
   const { rows } = await database.execute<EntityReference>(sql`
     select * from (${sql.join(selects, sql` union all `)}) as entities
     order by array_position(${idArray}, id)`);
   return rows;
+}
+
+/** Returns the type, title and image of each of `ids` that `audience` can see, in `ids` order. */
+export function findEntityReferences(
+  database: Database,
+  ids: string[],
+  audience: Audience,
+): Promise<EntityReference[]> {
+  return selectReferences(database, ids, source =>
+    audience === 'editor' ? sql`true` : source.isVisible,
+  );
+}
+
+/** Returns a reference to each of `ids` that is a draft, in `ids` order. */
+export function findDraftReferences(database: Database, ids: string[]): Promise<EntityReference[]> {
+  return selectReferences(database, ids, () => sql`not published`);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import {
   getEntity,
@@ -12,18 +12,21 @@ import { defineRoute, type Route } from '../http/defineRoute.ts';
 import { idParamsSchema, instantSchema, searchQuerySchema } from '../http/fieldSchemas.ts';
 import { createPageSchema, findPage, pageQuerySchema } from '../http/pagination.ts';
 import { createEntity, deleteEntity, setPublished, updateEntity } from './entityWrites.ts';
+import { entitySummarySchema } from './schemas.ts';
+import { SEARCH_CONDITIONS } from './searchConditions.ts';
+import { findSummariesByIds, getSummary } from './summaries.ts';
 
 const editorListQuerySchema = pageQuerySchema.extend({
   q: searchQuerySchema.optional(),
   published: z.enum(['true', 'false']).optional(),
 });
 
-/** Returns the editor routes of `resource`. `matchesQuery` builds the list's search condition. */
+/** Returns the editor routes of `resource`. `getReferencedIds` lists an entity's foreign keys. */
 export function createEditorRoutes<Entity extends CatalogEntity, Input extends CatalogInput>(
   resource: CatalogResource<Entity, Input>,
-  matchesQuery: (query: string) => SQL,
+  getReferencedIds: (entity: Entity) => string[] = () => [],
 ): Route[] {
-  const { path, table, schema, inputSchema } = resource;
+  const { entityType, path, table, schema, inputSchema } = resource;
   const listRoute = { path: `/editor/${path}`, permission: 'editor' } as const;
   const entityRoute = {
     path: `/editor/${path}/{id}`,
@@ -42,7 +45,7 @@ export function createEditorRoutes<Entity extends CatalogEntity, Input extends C
         findPage(
           selection => resource.finders.editor(database, selection),
           and(
-            query.q ? matchesQuery(query.q) : undefined,
+            query.q ? SEARCH_CONDITIONS[entityType](query.q) : undefined,
             query.published ? eq(table.published, query.published === 'true') : undefined,
           ),
           {
@@ -71,6 +74,25 @@ export function createEditorRoutes<Entity extends CatalogEntity, Input extends C
       summary: `Get one of the ${path}, published or not`,
       response: schema,
       handle: ({ params }, { database }) => getEntity(database, resource, params.id, 'editor'),
+    }),
+    defineRoute({
+      ...entityRoute,
+      method: 'get',
+      path: `${entityRoute.path}/detail`,
+      summary: `Get one of the ${path} with a summary of it and of each entity that it refers to`,
+      response: z.object({
+        entity: schema,
+        summary: entitySummarySchema,
+        references: z.array(entitySummarySchema),
+      }),
+      async handle({ params }, { database }) {
+        const entity = await getEntity(database, resource, params.id, 'editor');
+        return {
+          entity,
+          summary: await getSummary(database, entityType, entity.id),
+          references: await findSummariesByIds(database, getReferencedIds(entity)),
+        };
+      },
     }),
     defineRoute({
       ...entityRoute,

@@ -1,34 +1,93 @@
-import { sql } from 'drizzle-orm';
-import { matchesAlbumQuery } from '../albums/queries.ts';
+import { compact } from 'es-toolkit';
+import { z } from 'zod';
 import { albumResource } from '../albums/routes.ts';
 import { artistResource } from '../artists/routes.ts';
-import { artists } from '../artists/tables.ts';
-import { containsSearchText } from '../database/conditions.ts';
+import { entityReferenceSchema } from '../catalog/schemas.ts';
+import { writeCatalog } from '../catalog/writeCatalog.ts';
 import { festivalResource } from '../festivals/routes.ts';
-import { festivals } from '../festivals/tables.ts';
-import type { Route } from '../http/defineRoute.ts';
+import { defineRoute, type Route } from '../http/defineRoute.ts';
+import { idParamsSchema } from '../http/fieldSchemas.ts';
+import { createPageSchema } from '../http/pagination.ts';
 import { newsResource } from '../news/routes.ts';
-import { newsItems } from '../news/tables.ts';
 import { performanceResource } from '../performances/routes.ts';
-import { performances } from '../performances/tables.ts';
 import { setlistResource } from '../setlists/routes.ts';
 import { venueResource } from '../venues/routes.ts';
-import { venues } from '../venues/tables.ts';
+import { countPerformanceMembers, memberCountsSchema } from './countPerformanceMembers.ts';
 import { createEditorRoutes } from './createEditorRoutes.ts';
+import { findBlockingDrafts, publishDrafts } from './drafts.ts';
+import {
+  entitySummarySchema,
+  overviewSchema,
+  publicationInputSchema,
+  similarQuerySchema,
+  summaryQuerySchema,
+} from './schemas.ts';
+import { countEntities, findSimilarSummaries, findSummaryPage } from './summaries.ts';
 
 export const editorRoutes: Route[] = [
-  ...createEditorRoutes(artistResource, query => containsSearchText(artists.searchText, query)),
-  ...createEditorRoutes(venueResource, query => containsSearchText(venues.searchText, query)),
-  ...createEditorRoutes(albumResource, matchesAlbumQuery),
-  ...createEditorRoutes(performanceResource, query =>
-    containsSearchText(performances.searchText, query),
+  ...createEditorRoutes(artistResource),
+  ...createEditorRoutes(venueResource),
+  ...createEditorRoutes(albumResource, album => [album.artistId, ...album.additionalArtistIds]),
+  ...createEditorRoutes(performanceResource, ({ venueId, festivalId, lineup }) =>
+    compact([venueId, festivalId, ...lineup.map(slot => slot.artistId)]),
   ),
-  ...createEditorRoutes(festivalResource, query => containsSearchText(festivals.searchText, query)),
-  ...createEditorRoutes(newsResource, query => containsSearchText(newsItems.searchText, query)),
-  ...createEditorRoutes(
-    setlistResource,
-    query => sql`(
-      setlists.artist_id in (select id from artists where ${containsSearchText(artists.searchText, query)})
-      or setlists.performance_id in (select id from performances where ${containsSearchText(performances.searchText, query)}))`,
-  ),
+  ...createEditorRoutes(festivalResource, festival => [festival.venueId]),
+  ...createEditorRoutes(newsResource, newsItem => newsItem.relatedIds),
+  ...createEditorRoutes(setlistResource, setlist => [setlist.performanceId, setlist.artistId]),
+  defineRoute({
+    method: 'get',
+    path: '/editor/overview',
+    summary: 'Count the entities of each type, with their drafts and hidden ones',
+    permission: 'editor',
+    response: overviewSchema,
+    handle: async (_input, { database, config }) => ({
+      counts: await countEntities(database),
+      defaultTimeZone: config.TIME_ZONE,
+    }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/editor/summaries',
+    summary: 'List summaries of one entity type with drafts, last edited first',
+    permission: 'editor',
+    query: summaryQuerySchema,
+    response: createPageSchema(entitySummarySchema),
+    handle: ({ query }, { database }) => findSummaryPage(database, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/editor/similar',
+    summary: 'List entities whose title resembles the given one',
+    permission: 'editor',
+    query: similarQuerySchema,
+    response: z.array(entitySummarySchema),
+    handle: ({ query }, { database }) => findSimilarSummaries(database, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/editor/blocking-drafts',
+    summary: 'List the drafts that hide an entity or a part of it',
+    permission: 'editor',
+    query: entityReferenceSchema.pick({ entityType: true, id: true }),
+    response: z.array(entityReferenceSchema),
+    handle: ({ query }, { database }) => findBlockingDrafts(database, query.entityType, query.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/editor/publications',
+    summary: 'Publish draft artists, venues, festivals and performances in one transaction',
+    permission: 'editor',
+    body: publicationInputSchema,
+    handle: ({ body }, dependencies) =>
+      writeCatalog(dependencies, write => publishDrafts(write, body.ids)),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/editor/performances/{id}/member-counts',
+    summary: 'Count the members who have tickets or picks for a performance',
+    permission: 'editor',
+    params: idParamsSchema,
+    response: memberCountsSchema,
+    handle: ({ params }, { database }) => countPerformanceMembers(database, params.id),
+  }),
 ];
