@@ -55,7 +55,8 @@ export async function insertNotifications(
       user_id, kind, title, body, subject_type, subject_id, image_url, start_at,
       previous_start_at, time_zone, created_at, is_push_pending, throttle_entity_id)
     select user_id, kind, title, body, "subjectType", "subjectId", "imageUrl", "startAt",
-      "previousStartAt", "timeZone", ${updatedAt}, users.push_opt_in,
+      "previousStartAt", "timeZone", ${updatedAt},
+      case when kind = 'news' then users.news_opt_in else users.push_opt_in end,
       coalesce(case when kind in ('new_show', 'release') then favorite_id end, "subjectId")
     from recipients join users on users.id = recipients.user_id
     for key share of users`);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy, sortBy } from 'es-toolkit';
+import type { users } from '../accounts/tables.ts';
 import type { devices } from '../devices/tables.ts';
 import type { notifications } from '../notifications/tables.ts';
 import { formatSubjectPush, formatSummaryPush, type PushText } from './formatPush.ts';
@@ -12,13 +13,18 @@ export type DueNotification = typeof notifications.$inferSelect & {
 export type PushDevice = Pick<
   typeof devices.$inferSelect,
   'id' | 'userId' | 'platform' | 'timeZone'
->;
+> &
+  Pick<typeof users.$inferSelect, 'pushOptIn' | 'newsOptIn'>;
 
 export interface NewPush extends PushText {
   id: string;
   deviceId: string;
   platform: PushDevice['platform'];
   throttleEntityId: string;
+}
+
+function isOptedIn(device: PushDevice, notification: DueNotification): boolean {
+  return notification.kind === 'news' ? device.newsOptIn : device.pushOptIn;
 }
 
 /** An announcement can become obsolete while it is deferred. A change is always pushed. */
@@ -39,7 +45,7 @@ export function buildPushes(
   visibleTitles: Map<string, string>,
 ): NewPush[] {
   const currentNotifications = dueNotifications.filter(
-    notification => !isObsolete(notification, visibleTitles),
+    notification => isOptedIn(device, notification) && !isObsolete(notification, visibleTitles),
   );
   const groups = groupBy(currentNotifications, notification => notification.throttleEntityId);
 

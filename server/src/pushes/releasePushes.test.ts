@@ -181,6 +181,32 @@ test('pushes a link to a news item', async () => {
   expect(await fetchPushes(server, deviceToken)).toMatchObject([{ url: `sidestage://news/${id}` }]);
 });
 
+test('pushes news when pushOptIn is off', async () => {
+  await member.patch('/account').send({ pushOptIn: false }).expect(200);
+  await createNewsItem(server);
+
+  await releasePushes(server.dependencies);
+
+  expect(await fetchPushes(server, deviceToken)).toHaveLength(1);
+});
+
+test('drops a pending news push when newsOptIn is turned off', async () => {
+  await createNewsItem(server);
+  await member.patch('/account').send({ newsOptIn: false }).expect(200);
+
+  await releasePushes(server.dependencies);
+
+  expect(await fetchPushes(server, deviceToken)).toEqual([]);
+});
+
+test('pushes a change when newsOptIn is off', async () => {
+  await member.patch('/account').send({ newsOptIn: false }).expect(200);
+
+  await changeShow(TIME_CHANGE);
+
+  expect(await fetchPushes(server, deviceToken)).toHaveLength(1);
+});
+
 test('pushes once when several processes release at the same time', async () => {
   await updatePerformance(server, performance, TIME_CHANGE);
 

@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { chunk, groupBy, uniq } from 'es-toolkit';
 import { users } from '../accounts/tables.ts';
 import { findEntityReferences } from '../catalog/entityReferences.ts';
@@ -42,17 +42,19 @@ async function claimDueNotifications(transaction: Database, now: Date): Promise<
 }
 
 /** The row locks keep the returned devices from being deleted before their pushes are inserted. */
-function lockOptedInDevices(transaction: Database, userIds: string[]): Promise<PushDevice[]> {
+function lockDevices(transaction: Database, userIds: string[]): Promise<PushDevice[]> {
   return transaction
     .select({
       id: devices.id,
       userId: devices.userId,
       platform: devices.platform,
       timeZone: devices.timeZone,
+      pushOptIn: users.pushOptIn,
+      newsOptIn: users.newsOptIn,
     })
     .from(devices)
     .innerJoin(users, eq(users.id, devices.userId))
-    .where(and(isAnyOf(devices.userId, userIds), eq(users.pushOptIn, true)))
+    .where(isAnyOf(devices.userId, userIds))
     .for('key share', { of: devices });
 }
 
@@ -79,10 +81,7 @@ async function releaseBatch(
   const entityIds = uniq(dueNotifications.flatMap(row => [row.subjectId, row.throttleEntityId]));
   const references = await findEntityReferences(transaction, entityIds, 'public');
   const visibleTitles = new Map(references.map(({ id, title }) => [id, title]));
-  const recipientDevices = await lockOptedInDevices(
-    transaction,
-    Object.keys(notificationsByUserId),
-  );
+  const recipientDevices = await lockDevices(transaction, Object.keys(notificationsByUserId));
   const pushes = recipientDevices.flatMap(device =>
     buildPushes(device, notificationsByUserId[device.userId] ?? [], visibleTitles),
   );
