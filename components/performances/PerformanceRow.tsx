@@ -2,13 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { formatEventDay, formatTime } from '../../formatters/dates';
 import { PERFORMANCE_TYPE_LABELS } from '../../formatters/performances';
 import { joinDetails } from '../../formatters/text';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
-import {
-  selectPerformanceArtworkUrl,
-  selectVenuesById,
-} from '../../store/catalog/catalogSelectors';
 import { selectToday } from '../../store/deviceSlice';
 import { AppText } from '../../theme/AppText';
 import { Artwork } from '../artwork/Artwork';
@@ -16,6 +11,7 @@ import { Badge } from '../controls/Badge';
 import { FavoriteButton } from '../controls/FavoriteButton';
 import { MediaRow } from '../lists/MediaRow';
 import { StatusBadge } from './StatusBadge';
+import { usePerformanceSummary } from './usePerformanceSummary';
 
 interface PerformanceRowProps {
   performance: Performance;
@@ -30,15 +26,13 @@ export const PerformanceRow = memo(function PerformanceRow({
   isDayKnown = false,
   startAt = performance.startAt,
 }: PerformanceRowProps): ReactElement {
-  const navigation = useAppNavigation();
+  const { artworkSubject, venueName, openPerformance } = usePerformanceSummary(performance);
   const today = useAppSelector(selectToday);
-  const imageUrl = useAppSelector(state => selectPerformanceArtworkUrl(state, performance));
-  const venueName = useAppSelector(state => selectVenuesById(state)[performance.venueId]?.name);
-  const { id, title, type, status, priceText } = performance;
+  const { title, type, status, priceText } = performance;
 
   return (
     <MediaRow
-      artwork={<Artwork id={id} name={title} imageUrl={imageUrl} width={68} />}
+      artwork={<Artwork {...artworkSubject} width={68} />}
       overline={
         <>
           <AppText variant="captionStrong" color="accent">
@@ -52,7 +46,7 @@ export const PerformanceRow = memo(function PerformanceRow({
       subtitle={joinDetails(venueName, isDayKnown && priceText)}
       isStruckThrough={status === 'cancelled'}
       trailing={<FavoriteButton targetType="performance" target={performance} />}
-      onPress={() => navigation.navigate('Performance', { performanceId: id })}
+      onPress={openPerformance}
     />
   );
 });

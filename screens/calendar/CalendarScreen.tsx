@@ -1,6 +1,95 @@
-import type { ReactElement } from 'react';
-import { TabHeader } from '../../components/layout/headers';
+import { useCallback, useState, type ReactElement } from 'react';
+import { Chip } from '../../components/controls/Chip';
+import { createOptions } from '../../components/controls/choices';
+import { CityChip } from '../../components/controls/CityFilter';
+import { ListToolbar } from '../../components/lists/ListToolbar';
+import { CatalogGate } from '../../components/states/commonStates';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { RowsSkeleton } from '../../components/states/skeletons';
+import {
+  addPeriodsToDate,
+  getPeriodRange,
+  isCalendarDate,
+  type CalendarPeriod,
+} from '../../domain/calendarPeriods';
+import { PERFORMANCE_TYPE_LABELS } from '../../formatters/performances';
+import { useAppSelector } from '../../hooks/useStore';
+import type { TabScreenProps } from '../../navigation/routeParams';
+import { selectToday } from '../../store/deviceSlice';
+import { selectActiveCity } from '../../store/shows/citySelectors';
+import { Screen } from '../../theme/primitives';
+import { CalendarHeader } from './CalendarHeader';
+import { DayGrid } from './DayGrid';
+import { DayShows } from './DayShows';
+import { SwipePager } from './SwipePager';
+import type { TypeFilter } from './useCalendarShows';
 
-export function CalendarScreen(): ReactElement {
-  return <TabHeader title="Calendar" />;
+const TYPE_OPTIONS = [{ value: null, label: 'All' }, ...createOptions(PERFORMANCE_TYPE_LABELS)];
+
+export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>): ReactElement {
+  const today = useAppSelector(selectToday);
+  const city = useAppSelector(selectActiveCity);
+  const [period, setPeriod] = useState<CalendarPeriod>('week');
+  const [type, setType] = useState<TypeFilter>(null);
+  const dateParam = route.params?.date ?? '';
+  const selectedDate = isCalendarDate(dateParam) ? dateParam : today;
+
+  // Today is stored as no date, so that the selection follows the clock past midnight.
+  const setDate = useCallback(
+    (date: string) => navigation.setParams({ date: date === today ? undefined : date }),
+    [navigation, today],
+  );
+  const shiftPeriod = useCallback(
+    (periodCount: number) => setDate(addPeriodsToDate(selectedDate, period, periodCount)),
+    [period, selectedDate, setDate],
+  );
+
+  function selectDate(date: string): void {
+    setDate(date);
+    setPeriod('week');
+  }
+
+  return (
+    <Screen>
+      <CalendarHeader
+        selectedDate={selectedDate}
+        isMonthOpen={period === 'month'}
+        onToggleMonth={() => setPeriod(period === 'week' ? 'month' : 'week')}
+        onShiftMonth={shiftPeriod}
+        onSelectDate={selectDate}
+      />
+      <SwipePager
+        key={getPeriodRange(selectedDate, period).startDate}
+        onSwipe={shiftPeriod}
+        renderPage={pageOffset => (
+          <DayGrid
+            selectedDate={addPeriodsToDate(selectedDate, period, pageOffset)}
+            period={period}
+            type={type}
+            onSelectDate={selectDate}
+          />
+        )}
+      />
+      <ListToolbar>
+        {city ? <CityChip city={city} /> : null}
+        {TYPE_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={label}
+            label={label}
+            isSelected={value === type}
+            onPress={() => setType(value)}
+          />
+        ))}
+      </ListToolbar>
+      <OfflineBanner />
+      <CatalogGate subject="shows" skeleton={<RowsSkeleton />}>
+        <DayShows
+          date={selectedDate}
+          type={type}
+          onSelectDate={selectDate}
+          onClearType={() => setType(null)}
+        />
+      </CatalogGate>
+    </Screen>
+  );
 }

@@ -1,6 +1,61 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ChipRow } from '../../components/controls/Chip';
+import { CityButton, CityChip } from '../../components/controls/CityFilter';
+import { SearchButton } from '../../components/controls/SearchButton';
 import { TabHeader } from '../../components/layout/headers';
+import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
+import { CatalogGate } from '../../components/states/commonStates';
+import { NoticeList } from '../../components/states/NoticeList';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectActiveCity } from '../../store/shows/citySelectors';
+import { AppText } from '../../theme/AppText';
+import { Screen } from '../../theme/primitives';
+import { UpdatesButton } from '../updates/UpdatesButton';
+import { HomeSections } from './HomeSections';
+import { HomeSkeleton } from './HomeSkeleton';
 
 export function HomeScreen(): ReactElement {
-  return <TabHeader title="Home" />;
+  const city = useAppSelector(selectActiveCity);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+
+  return (
+    <Screen>
+      <TabHeader
+        title={
+          <>
+            Sidestage
+            <AppText variant="display" color="accent">
+              .
+            </AppText>
+          </>
+        }
+      >
+        <CityButton />
+        <SearchButton />
+        <UpdatesButton />
+      </TabHeader>
+      {city ? (
+        <ChipRow>
+          <CityChip city={city} />
+        </ChipRow>
+      ) : null}
+      <OfflineBanner />
+      <ScrollView
+        ref={scrollRef}
+        refreshControl={<SyncRefreshControl />}
+        contentContainerStyle={styles.content}
+      >
+        <NoticeList />
+        <CatalogGate subject="what’s on" skeleton={<HomeSkeleton />}>
+          <HomeSections />
+        </CatalogGate>
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: 24 } });

@@ -1,0 +1,60 @@
+import { differenceInHours } from 'date-fns';
+import { getLocalDate } from '../domain/dates';
+import type { TimeRange } from '../domain/performances';
+import type { DateRange } from '../domain/showLists';
+import { isBeforeTicketSale } from '../domain/showStates';
+import { getDeviceOffsetMinutes, getZoneOffsetMinutes } from '../domain/utcOffsets';
+import type { Performance } from '../services/api/types';
+import {
+  formatDateRange,
+  formatDayMonth,
+  formatFullDate,
+  formatMinutes,
+  formatTime,
+  formatTimeRange,
+  formatWeekdayDayMonth,
+  isYearImplied,
+} from './dates';
+import { joinDetails } from './text';
+
+/** `Fri 14 May`, or `14 May 2019` in a distant year. */
+export function formatShowDate(date: string, today: string): string {
+  return isYearImplied(date, today) ? formatWeekdayDayMonth(date) : formatFullDate(date);
+}
+
+/** `21–23 May`, or `21–23 May 2029` in a distant year. */
+export function formatEventDates({ startDate, endDate }: DateRange, today: string): string {
+  const dates = formatDateRange(startDate, endDate);
+  return isYearImplied(endDate, today) ? dates : `${dates} ${endDate.slice(0, 4)}`;
+}
+
+/** `Fri 14 May · 19:30–22:00`. A show of 24 hours or more also gets its end date. */
+export function formatShowTimes({ startAt, endAt }: TimeRange, today: string): string {
+  const startDate = formatShowDate(getLocalDate(startAt), today);
+  if (differenceInHours(endAt, startAt) < 24) {
+    return joinDetails(startDate, formatTimeRange({ startAt, endAt }));
+  }
+  const endDate = formatShowDate(getLocalDate(endAt), today);
+  return `${startDate}, ${formatTime(startAt)} – ${endDate}, ${formatTime(endAt)}`;
+}
+
+/** Returns null when the device's clock and that of `timeZone` agree at `instant`. */
+export function formatVenueClockNote(instant: string, timeZone: string): string | null {
+  const minutes = getZoneOffsetMinutes(instant, timeZone) - getDeviceOffsetMinutes(instant);
+  if (minutes === 0) {
+    return null;
+  }
+  const direction = minutes > 0 ? 'ahead' : 'behind';
+  return `In your time zone. The venue is ${formatMinutes(Math.abs(minutes))} ${direction}.`;
+}
+
+/** `Sale opens 2 Apr, 10:00`, then `On sale since 2 Apr, 10:00`. Null without a sale time. */
+export function formatTicketSale(show: Performance, now: string): string | null {
+  if (!show.ticketOpenAt) {
+    return null;
+  }
+  const saleDate = getLocalDate(show.ticketOpenAt);
+  const day = saleDate === getLocalDate(now) ? 'today' : formatDayMonth(saleDate);
+  const prefix = isBeforeTicketSale(show, now) ? 'Sale opens' : 'On sale since';
+  return `${prefix} ${day}, ${formatTime(show.ticketOpenAt)}`;
+}
