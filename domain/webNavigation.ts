@@ -1,8 +1,8 @@
 // `URL` is the WHATWG parser that Expo installs over React Native's partial class. Only its
 // serialized `href` is opened, so no native parser can read another host from the same text.
 
-/** `link` is a catalog link or a deep link. The other two are requests of a page that is open. */
-export type NavigationSource = 'link' | 'topFrame' | 'subframe';
+/** `link` is a catalog link or a deep link. The others are requests of a page that is open. */
+export type NavigationSource = 'link' | 'topFrame' | 'subframe' | 'newWindow';
 
 export type NavigationDecision =
   | { action: 'load'; url: string }
@@ -66,7 +66,8 @@ export function decideNavigation(urlText: string, source: NavigationSource): Nav
     return BLOCK;
   }
   const isGeneratedFrame = source === 'subframe' && SUBFRAME_PROTOCOLS.includes(url.protocol);
-  if (isGeneratedFrame || url.href === 'about:blank') {
+  const isBlankPage = source === 'topFrame' && url.href === 'about:blank';
+  if (isGeneratedFrame || isBlankPage) {
     return { action: 'load', url: url.href };
   }
   if (url.protocol === 'intent:') {
