@@ -2,38 +2,51 @@ import { partition } from 'es-toolkit';
 import type { ReminderScheduler, ScheduledNotification } from '../../services/reminderScheduler';
 import type { Clock } from '../../services/system';
 import type { FakeDevice } from './fakeDevice';
-import { toAsync } from './fakeSystem';
+import { recordOpenedUrl, toAsync } from './fakeSystem';
 
 /** Delivers each scheduled notification when `clock` reaches its time. */
 export function createFakeReminderScheduler(device: FakeDevice, clock: Clock): ReminderScheduler {
-  clock.onTick(() => {
-    const state = device.getState();
-    const [due, scheduledNotifications] = partition(
-      state.scheduledNotifications,
-      ({ fireAt }) => Date.parse(fireAt) <= clock.getNow(),
-    );
-    if (due.length > 0) {
-      device.setState({
-        scheduledNotifications,
-        deliveredNotifications: [...state.deliveredNotifications, ...due],
-      });
-    }
-  });
+  function isDue({ fireAt }: ScheduledNotification): boolean {
+    return Date.parse(fireAt) <= clock.getNow();
+  }
 
   function getOtherNotifications(id: string): ScheduledNotification[] {
     return device.getState().scheduledNotifications.filter(notification => notification.id !== id);
   }
 
+  function deliverDueNotifications(): void {
+    const state = device.getState();
+    const [dueNotifications, scheduledNotifications] = partition(
+      state.scheduledNotifications,
+      isDue,
+    );
+    if (dueNotifications.length > 0) {
+      const isDenied = state.reminderPermission === 'notificationsDenied';
+      device.setState({
+        scheduledNotifications,
+        deliveredNotifications: state.deliveredNotifications.concat(
+          isDenied ? [] : dueNotifications,
+        ),
+      });
+    }
+  }
+
+  deliverDueNotifications();
+  clock.onTick(deliverDueNotifications);
+
   const getPermission = toAsync(() => device.getState().reminderPermission);
   return {
     getPermission,
     requestPermission: getPermission,
+    openSettings: toAsync(permission => recordOpenedUrl(device, `app-settings:${permission}`)),
     getScheduledNotifications: toAsync(() => device.getState().scheduledNotifications),
-    scheduleNotification: toAsync(notification =>
-      device.setState({
-        scheduledNotifications: [...getOtherNotifications(notification.id), notification],
-      }),
-    ),
+    scheduleNotification: toAsync(notification => {
+      if (!isDue(notification)) {
+        device.setState({
+          scheduledNotifications: [...getOtherNotifications(notification.id), notification],
+        });
+      }
+    }),
     cancelNotification: toAsync(id =>
       device.setState({ scheduledNotifications: getOtherNotifications(id) }),
     ),

@@ -1,5 +1,24 @@
+import type { ReactElement } from 'react';
+import { ActionTile } from '../../components/controls/ActionTile';
+import { buildPerformanceTarget } from '../../domain/scheduleTargets';
+import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
+import { selectNow } from '../../store/deviceSlice';
+import { selectTargetCatalog } from '../../store/reminders/reminderSelectors';
+import { useReminderControl } from './useReminderControl';
 
-export function ReminderActionTile(props: { performance: Performance }): null {
-  return null;
+export function ReminderActionTile({ performance }: { performance: Performance }): ReactElement {
+  const target = buildPerformanceTarget(performance, useAppSelector(selectTargetCatalog));
+  const hasStarted = useAppSelector(state => target.startAt <= selectNow(state));
+  const { icon, leadText, accessibleName, openChooser } = useReminderControl(target);
+  return (
+    <ActionTile
+      icon={icon}
+      label={leadText ?? 'Remind me'}
+      aria-label={leadText ? accessibleName : undefined}
+      isActive={leadText !== null}
+      disabled={hasStarted || target.isCancelled}
+      onPress={openChooser}
+    />
+  );
 }

@@ -1,6 +1,56 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { StackHeader } from '../../components/layout/headers';
+import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
+import { CatalogGate, MemberGate } from '../../components/states/commonStates';
+import { MessageState } from '../../components/states/MessageState';
+import { NoticeList } from '../../components/states/NoticeList';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routeParams';
+import { selectTimetableFestival } from '../../store/timetable/timetableSelectors';
+import { Screen } from '../../theme/primitives';
+import { FestivalTimetable } from './FestivalTimetable';
+import { TimetableSkeleton } from './TimetableSkeleton';
 
-export function MyTimetableScreen(): ReactElement {
-  return <StackHeader title="MyTimetable" />;
+export function MyTimetableScreen({ navigation, route }: ScreenProps<'MyTimetable'>): ReactElement {
+  const festival = useAppSelector(state =>
+    selectTimetableFestival(state, route.params?.festivalId),
+  );
+  if (festival) {
+    return (
+      <FestivalTimetable
+        festival={festival}
+        requestedDate={route.params?.date}
+        onChangeDay={(festivalId, date) => navigation.setParams({ festivalId, date })}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader title="My timetable" />
+      <ScrollView refreshControl={<SyncRefreshControl />}>
+        <MemberGate
+          icon="timeline-clock-outline"
+          title="Sign in to plan your festival"
+          message="Pick sets, spot clashes and get reminded, even with no signal."
+        >
+          <OfflineBanner />
+          <NoticeList />
+          <CatalogGate subject="your timetable" skeleton={<TimetableSkeleton />}>
+            <MessageState
+              icon="timeline-clock-outline"
+              title="No picks yet"
+              message="Open a festival and tap + on the sets you want to see."
+              action={{
+                label: 'Browse festivals',
+                onPress: () => navigation.popTo('Tabs', { screen: 'Festivals' }),
+              }}
+            />
+          </CatalogGate>
+        </MemberGate>
+      </ScrollView>
+    </Screen>
+  );
 }

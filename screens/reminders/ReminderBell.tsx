@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Icon } from '../../components/controls/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import type { ScheduleTarget } from '../../domain/scheduleTargets';
+import { AppText } from '../../theme/AppText';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { useReminderControl } from './useReminderControl';
+
+export function ReminderBell({ target }: { target: ScheduleTarget }): ReactElement {
+  const { icon, color, leadText, accessibleName, openChooser } = useReminderControl(target);
+  return (
+    <Target aria-label={accessibleName} onPress={openChooser}>
+      <Icon name={icon} size={22} color={color} />
+      {leadText ? (
+        <AppText variant="badge" color={color} maxFontSizeMultiplier={1.4}>
+          {leadText}
+        </AppText>
+      ) : null}
+    </Target>
+  );
+}
+
+const Target = styled(Touchable)`
+  min-width: ${MIN_TARGET_SIZE}px;
+  min-height: ${MIN_TARGET_SIZE}px;
+  align-items: center;
+  justify-content: center;
+`;

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Badge } from '../../components/controls/Badge';
+import type { ScheduledSlot, TimePhase } from '../../domain/performances';
+import { getOverlapMinutes, type TimetableEntry } from '../../domain/timetable';
+import { formatMinutes } from '../../formatters/dates';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectArtistsById } from '../../store/catalog/catalogSelectors';
+import { WrappingRow } from '../../theme/primitives';
+
+const MAX_NAMED_OVERLAP_COUNT = 4;
+
+interface PickBadgesProps {
+  entry: TimetableEntry<ScheduledSlot>;
+  phase: TimePhase;
+}
+
+export function PickBadges({ entry, phase }: PickBadgesProps): ReactElement | null {
+  const { slot, overlappingSlots } = entry;
+  const artistsById = useAppSelector(selectArtistsById);
+  if (slot.performance.status === 'cancelled') {
+    return <Badge label="Cancelled" tone="error" />;
+  }
+  if (phase !== 'running' && overlappingSlots.length === 0) {
+    return null;
+  }
+
+  function formatOverlap(otherSlot: ScheduledSlot): string {
+    const artistName = artistsById[otherSlot.artistId]?.name ?? 'another set';
+    return `Overlaps ${artistName} by ${formatMinutes(getOverlapMinutes(slot, otherSlot))}`;
+  }
+
+  const unnamedCount = overlappingSlots.length - MAX_NAMED_OVERLAP_COUNT;
+  return (
+    <Container $gap={4}>
+      {phase === 'running' && <Badge label="On now" tone="accent" />}
+      {overlappingSlots.slice(0, MAX_NAMED_OVERLAP_COUNT).map((otherSlot, index) => (
+        <Badge key={index} icon="alert" label={formatOverlap(otherSlot)} tone="warning" />
+      ))}
+      {unnamedCount > 0 && <Badge label={`and ${unnamedCount} more`} tone="warning" />}
+    </Container>
+  );
+}
+
+const Container = styled(WrappingRow)`
+  padding-right: 10px;
+`;

@@ -1,0 +1,85 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { TimeZoneNote } from '../../components/festivals/TimeZoneNote';
+import { BottomSpacer } from '../../components/layout/BottomBar';
+import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
+import { MessageState } from '../../components/states/MessageState';
+import { NoticeList } from '../../components/states/NoticeList';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import type { ScheduledSlot } from '../../domain/performances';
+import { buildTimetable, type TimetableEntry } from '../../domain/timetable';
+import { formatTime } from '../../formatters/dates';
+import { useMotionDuration } from '../../hooks/useMotionDuration';
+import type { Festival } from '../../services/api/types';
+import { Inset } from '../../theme/primitives';
+import { PermissionWarning } from '../reminders/PermissionWarning';
+import { NowCard } from './NowCard';
+import { PickRow } from './PickRow';
+import { RemindAllBanner } from './RemindAllBanner';
+
+const TIME_CHARACTER_WIDTH = 9;
+const TIME_COLUMN_PADDING = 15;
+const MIN_WIDTH_WITH_TIME_COLUMN = 360;
+
+interface PickListProps {
+  festival: Festival;
+  /** The picks of one day, in time order. */
+  slots: ScheduledSlot[];
+  onAddSets: () => void;
+}
+
+/** Returns 0 where a narrow screen or large text leaves no room for the column. */
+function useTimeColumnWidth(slots: ScheduledSlot[]): number {
+  const { width, fontScale } = useWindowDimensions();
+  const times = slots.flatMap(slot => [slot.startAt, slot.endAt]).map(formatTime);
+  const characterCount = Math.max(0, ...times.map(time => time.length));
+  return width / fontScale < MIN_WIDTH_WITH_TIME_COLUMN
+    ? 0
+    : characterCount * TIME_CHARACTER_WIDTH * fontScale + TIME_COLUMN_PADDING;
+}
+
+export function PickList({ festival, slots, onAddSets }: PickListProps): ReactElement {
+  const entries = useMemo(() => buildTimetable(slots), [slots]);
+  const timeColumnWidth = useTimeColumnWidth(slots);
+  const listRef = useRef<FlashListRef<TimetableEntry<ScheduledSlot>>>(null);
+  const isAnimated = useMotionDuration() > 1;
+
+  function scrollToSlot(slot: ScheduledSlot): void {
+    void listRef.current?.scrollToIndex({ index: slots.indexOf(slot), animated: isAnimated });
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entries}
+      renderItem={({ item }) => (
+        <PickRow entry={item} festival={festival} timeColumnWidth={timeColumnWidth} />
+      )}
+      keyExtractor={entry => entry.slot.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<SyncRefreshControl />}
+      ListHeaderComponent={
+        <>
+          <NowCard slots={slots} onPress={scrollToSlot} />
+          <NoticeList />
+          <OfflineBanner />
+          <Inset>
+            <PermissionWarning />
+            <RemindAllBanner festivalId={festival.id} />
+          </Inset>
+          <TimeZoneNote festival={festival} />
+        </>
+      }
+      ListEmptyComponent={
+        <MessageState
+          icon="timeline-plus-outline"
+          title="Nothing picked for this day"
+          message="Tap + on the sets you want to see."
+          action={{ label: 'See the lineup', onPress: onAddSets }}
+        />
+      }
+      ListFooterComponent={<BottomSpacer />}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from 'es-toolkit';
+import { getFestivalDates, getOpeningDate } from '../../domain/festivalDays';
+import type { ScheduledSlot } from '../../domain/performances';
+import { getAvailableLeads } from '../../domain/reminders';
+import { buildSlotTarget } from '../../domain/scheduleTargets';
+import type { Festival } from '../../services/api/types';
+import {
+  selectDaysByFestivalId,
+  selectFestivals,
+  selectVenuesById,
+} from '../catalog/catalogSelectors';
+import { selectNow, selectToday } from '../deviceSlice';
+import { selectPickedSlots, selectUser } from '../member/memberSelectors';
+import { selectTargetCatalog } from '../reminders/reminderSelectors';
+import { selectTrackedTargetsById } from '../reminders/remindersSlice';
+import type { RootState } from '../types';
+
+const NO_SLOTS: ScheduledSlot[] = [];
+
+const selectPickedSlotsByFestivalId = createSelector([selectPickedSlots], slots =>
+  groupBy(slots, slot => slot.performance.festivalId ?? ''),
+);
+
+/** In time order. */
+export function selectFestivalPickedSlots(state: RootState, festivalId: string): ScheduledSlot[] {
+  return selectPickedSlotsByFestivalId(state)[festivalId] ?? NO_SLOTS;
+}
+
+export const selectDayPickedSlots = createSelector(
+  [selectFestivalPickedSlots, (_state: RootState, _festivalId: string, date: string) => date],
+  (slots, date) => slots.filter(slot => slot.performance.festivalDate === date),
+);
+
+/** The festival's picks that have no reminder on this phone and can still get one. */
+export const selectSlotsWithoutReminder = createSelector(
+  [selectFestivalPickedSlots, selectTrackedTargetsById, selectTargetCatalog, selectNow],
+  (slots, targetsById, catalog, now) =>
+    slots.filter(
+      slot =>
+        !targetsById[slot.id]?.leadMin &&
+        getAvailableLeads(buildSlotTarget(slot, catalog), now).length > 0,
+    ),
+);
+
+export const selectFestivalsWithPicks = createSelector(
+  [selectFestivals, selectPickedSlotsByFestivalId],
+  (festivals, slotsByFestivalId) => festivals.filter(festival => festival.id in slotsByFestivalId),
+);
+
+/** For a member: the festival with `requestedId`, else that of the next pick or of the last. */
+export function selectTimetableFestival(
+  state: RootState,
+  requestedId?: string,
+): Festival | undefined {
+  if (!selectUser(state)) {
+    return undefined;
+  }
+  const slots = selectPickedSlots(state);
+  const nearestSlot = slots.find(slot => slot.endAt > selectNow(state)) ?? slots.at(-1);
+  const festivals = selectFestivals(state);
+  return (
+    festivals.find(festival => festival.id === requestedId) ??
+    festivals.find(festival => festival.id === nearestSlot?.performance.festivalId)
+  );
+}
+
+/** `requestedDate` if valid; before the festival, the first day with a pick; else the running day. */
+export function selectTimetableDate(
+  state: RootState,
+  festival: Festival,
+  requestedDate?: string,
+): string {
+  if (requestedDate && getFestivalDates(festival).includes(requestedDate)) {
+    return requestedDate;
+  }
+  const firstPickDate = selectFestivalPickedSlots(state, festival.id)[0]?.performance.festivalDate;
+  if (firstPickDate && selectToday(state) < festival.startDate) {
+    return firstPickDate;
+  }
+  return getOpeningDate(
+    festival,
+    selectDaysByFestivalId(state)[festival.id] ?? [],
+    selectVenuesById(state)[festival.venueId]?.timeZone ?? 'UTC',
+    selectNow(state),
+  );
+}
