@@ -24,7 +24,7 @@ export function generateDatabaseName(): string {
   return `sidestage_test_${randomBytes(6).toString('hex')}`;
 }
 
-async function runAdminStatement(statement: string): Promise<void> {
+export async function runAdminStatement(statement: string): Promise<void> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   try {
     await client.connect();

@@ -10,12 +10,18 @@ const requestErrorSchema = z.object({
   limit: z.number().optional(),
 });
 
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+/** SQLSTATE classes: connection, resources, prerequisite state and operator intervention. */
+const UNAVAILABLE_SQLSTATE = /^(08|53|55|57)/;
+
+/** Starting a transaction reports a refused connection without Drizzle's wrapper. */
+const refusedConnectionSchema = z.object({ code: z.literal('ECONNREFUSED') });
 
 function isDatabaseUnavailable(error: unknown): boolean {
   const errorCode = getPostgresErrorCode(error);
-  return errorCode ? UNAVAILABLE_SQLSTATE.test(errorCode) : error instanceof DrizzleQueryError;
+  if (errorCode) {
+    return UNAVAILABLE_SQLSTATE.test(errorCode);
+  }
+  return error instanceof DrizzleQueryError || refusedConnectionSchema.safeParse(error).success;
 }
 
 function convertToHttpError(error: unknown): HttpError {
