@@ -2,13 +2,15 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { TEST_LOGINS } from '../../dev/testLogins';
+import { findAndroidResourceErrors } from './androidResources';
 import { findAutolinkingErrors } from './autolinking';
 import { findBundleContentErrors } from './bundleContents';
 import { findCodegenErrors } from './codegen';
 import { PLATFORMS } from './commands';
 import { buildReleaseBundle } from './releaseBundle';
 import { findSyntaxErrors } from './syntax';
-import { findXcodeProjectErrors } from './xcodeProject';
+import { findWidgetExtensionErrors } from './widgetExtension';
+import { findXcodeProjectErrors, readProjectObjects } from './xcodeProject';
 
 function reportResult(checkName: string, errors: string[]): void {
   console.log(`${errors.length === 0 ? 'PASS' : 'FAIL'} ${checkName}`);
@@ -23,7 +25,10 @@ function main(): void {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'sidestage-native-'));
   try {
     reportResult('native source syntax', findSyntaxErrors());
-    reportResult('Xcode project', findXcodeProjectErrors());
+    reportResult('Android resources', findAndroidResourceErrors());
+    const projectObjects = readProjectObjects();
+    reportResult('Xcode project', findXcodeProjectErrors(projectObjects));
+    reportResult('widget extension', findWidgetExtensionErrors(projectObjects));
     reportResult('codegen', findCodegenErrors(outputDirectory));
     for (const platform of PLATFORMS) {
       reportResult(`${platform} autolinking`, findAutolinkingErrors(platform));

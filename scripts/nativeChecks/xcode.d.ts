@@ -18,15 +18,27 @@ declare module 'xcode' {
     files: ObjectReference[];
   }
 
+  export interface NativeTarget {
+    name: string;
+    productType: string;
+    productReference: string;
+    buildConfigurationList: string;
+    buildPhases: ObjectReference[];
+    dependencies: ObjectReference[];
+  }
+
   export interface ProjectObjects {
     PBXBuildFile: Section<{ fileRef: string }>;
+    PBXCopyFilesBuildPhase?: Section<BuildPhase & { dstSubfolderSpec: number }>;
     PBXFileReference: Section<FileElement>;
     PBXGroup: Section<FileElement>;
-    PBXNativeTarget: Section<{ buildPhases: ObjectReference[] }>;
+    PBXNativeTarget: Section<NativeTarget>;
     PBXProject: Section<{ mainGroup: string }>;
     PBXResourcesBuildPhase: Section<BuildPhase>;
     PBXSourcesBuildPhase: Section<BuildPhase>;
+    PBXTargetDependency?: Section<{ target: string }>;
     XCBuildConfiguration: Section<{ buildSettings: Record<string, unknown> }>;
+    XCConfigurationList: Section<{ buildConfigurations: ObjectReference[] }>;
   }
 
   export function project(filePath: string): {

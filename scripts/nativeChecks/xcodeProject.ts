@@ -4,17 +4,17 @@ import { uniq } from 'es-toolkit';
 import { project as openProject, type ProjectObjects, type Section } from 'xcode';
 import { listProjectFiles } from './commands';
 
-const SOURCE_ROOT = 'ios';
+export const SOURCE_ROOT = 'ios';
 const PROJECT_PATH = 'ios/Sidestage.xcodeproj/project.pbxproj';
 const PODS_DIRECTORY = 'ios/Pods/';
 const TARGET_MEMBER_PATTERN = /^.+?\.(swift|mm?|storyboard|xcprivacy|xcassets)(?=$|\/)/;
 const PATH_SETTINGS = ['CODE_SIGN_ENTITLEMENTS', 'INFOPLIST_FILE', 'SWIFT_OBJC_BRIDGING_HEADER'];
 
-function removeQuotes(text: string): string {
+export function removeQuotes(text: string): string {
   return text.replace(/^"|"$/g, '');
 }
 
-function indexSection<Value extends object>(section: Section<Value>): Map<string, Value> {
+export function indexSection<Value extends object>(section: Section<Value>): Map<string, Value> {
   return new Map(
     Object.entries(section).flatMap(([id, value]) =>
       typeof value === 'string' ? [] : [[id, value] as const],
@@ -69,8 +69,11 @@ function listBuildSettingPaths(objects: ProjectObjects): string[] {
     .map(value => path.posix.join(SOURCE_ROOT, removeQuotes(value)));
 }
 
-export function findXcodeProjectErrors(): string[] {
-  const { objects } = openProject(PROJECT_PATH).parseSync().hash.project;
+export function readProjectObjects(): ProjectObjects {
+  return openProject(PROJECT_PATH).parseSync().hash.project.objects;
+}
+
+export function findXcodeProjectErrors(objects: ProjectObjects): string[] {
   const pathsById = resolveFilePaths(objects);
 
   const missingPaths = uniq([...pathsById.values(), ...listBuildSettingPaths(objects)]).filter(
