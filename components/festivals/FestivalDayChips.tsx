@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { formatWeekdayDay } from '../../formatters/dates';
-import { Chip, ChipRow } from '../controls/Chip';
+import { Chip } from '../controls/Chip';
+import { SelectionScroller } from './SelectionScroller';
 
 interface FestivalDayChipsProps {
   dates: string[];
@@ -10,15 +12,21 @@ interface FestivalDayChipsProps {
 
 export function FestivalDayChips({ dates, value, onChange }: FestivalDayChipsProps): ReactElement {
   return (
-    <ChipRow>
-      {dates.map(date => (
-        <Chip
-          key={date}
-          label={formatWeekdayDay(date)}
-          isSelected={date === value}
-          onPress={() => onChange(date)}
-        />
-      ))}
-    </ChipRow>
+    <Container>
+      <SelectionScroller role="radiogroup" selectedIndex={dates.indexOf(value)} gap={8}>
+        {dates.map(date => (
+          <Chip
+            key={date}
+            label={formatWeekdayDay(date)}
+            isSelected={date === value}
+            onPress={() => onChange(date)}
+          />
+        ))}
+      </SelectionScroller>
+    </Container>
   );
 }
+
+const Container = styled.View`
+  padding: 4px 0;
+`;

@@ -1,0 +1,28 @@
+import { UNASSIGNED_STAGE } from '../domain/stageLineups';
+import type { Festival } from '../services/api/types';
+import { formatMinutes } from './dates';
+
+export interface PickOverlap {
+  artistName: string;
+  minutes: number;
+}
+
+export function formatStageName(stage: string, festival: Festival): string {
+  if (stage !== UNASSIGNED_STAGE) {
+    return stage;
+  }
+  return festival.stages.length > 0 ? 'Stage TBA' : 'Lineup';
+}
+
+/** `Overlaps A and B` for a pick; else `Would overlap A by 10 min`. Null without overlaps. */
+export function formatPickOverlaps(overlaps: PickOverlap[], isPicked: boolean): string | null {
+  const [first, second] = overlaps;
+  if (!first) {
+    return null;
+  }
+  const text = `${isPicked ? 'Overlaps' : 'Would overlap'} ${first.artistName}`;
+  if (!second) {
+    return isPicked ? text : `${text} by ${formatMinutes(first.minutes)}`;
+  }
+  return `${text} and ${overlaps.length === 2 ? second.artistName : `${overlaps.length - 1} more`}`;
+}

@@ -1,0 +1,111 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import {
+  Animated,
+  ScrollView,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { BottomSpacer } from '../../../components/layout/BottomBar';
+import { SyncRefreshControl } from '../../../components/lists/SyncRefreshControl';
+import { OfflineBanner } from '../../../components/states/OfflineBanner';
+import { findInRange, type StageGrid } from '../../../domain/stageGrid';
+import { AppText } from '../../../theme/AppText';
+import { Fill, Inset } from '../../../theme/primitives';
+import type { FinderTarget } from '../finder/finderRows';
+import type { FestivalDay } from '../useFestivalDay';
+import { HOUR_COLUMN_WIDTH } from './gridMetrics';
+import { SetBlock } from './SetBlock';
+import { StageHeaders } from './StageHeaders';
+import { HourRows, NowLine, PickedTimes } from './timeAxis';
+import { useGridScroll } from './useGridScroll';
+
+/** The mounted range moves in steps of this width, and extends one step past each screen edge. */
+const RANGE_STEP_WIDTH = 160;
+
+interface TimeGridProps {
+  day: FestivalDay;
+  grid: StageGrid;
+  target: FinderTarget | undefined;
+}
+
+/** The hours scroll vertically with the sets. The stage headers follow on the native driver. */
+export function TimeGrid({ day, grid, target }: TimeGridProps): ReactElement {
+  const { width } = useSafeAreaFrame();
+  const { verticalRef, horizontalRef, onContentSizeChange } = useGridScroll(grid, target);
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const [stepIndex, setStepIndex] = useState(0);
+  const mountedRange = {
+    left: (stepIndex - 1) * RANGE_STEP_WIDTH,
+    width: width - HOUR_COLUMN_WIDTH + 3 * RANGE_STEP_WIDTH,
+  };
+  const columns = findInRange(grid.columns, mountedRange);
+
+  const onHorizontalScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: true,
+        listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+          setStepIndex(Math.floor(nativeEvent.contentOffset.x / RANGE_STEP_WIDTH)),
+      }),
+    [scrollX],
+  );
+
+  return (
+    <Fill>
+      <StageHeaders
+        festival={day.festival}
+        columns={columns}
+        width={grid.width}
+        scrollX={scrollX}
+      />
+      <ScrollView
+        ref={verticalRef}
+        refreshControl={<SyncRefreshControl />}
+        onContentSizeChange={onContentSizeChange}
+      >
+        <OfflineBanner />
+        <Body>
+          <HourRows grid={grid} />
+          <PickedTimes grid={grid} performanceId={day.performance?.id} />
+          <Animated.ScrollView
+            ref={horizontalRef}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            scrollEventThrottle={16}
+            onScroll={onHorizontalScroll}
+            style={{ marginLeft: HOUR_COLUMN_WIDTH }}
+          >
+            <View style={{ width: grid.width, height: grid.height }}>
+              {columns.flatMap(({ lineup, blocks }) =>
+                findInRange(blocks, mountedRange).map(block => (
+                  <SetBlock
+                    key={block.slot.id}
+                    block={block}
+                    festivalId={day.festival.id}
+                    stageIndex={lineup.stageIndex}
+                    isCancelled={day.isCancelled}
+                    isHighlighted={block.slot.id === target?.slotId}
+                  />
+                )),
+              )}
+            </View>
+          </Animated.ScrollView>
+          <NowLine grid={grid} />
+        </Body>
+        <Inset>
+          <AppText variant="caption" color="textSecondary" align="center">
+            Tap a set to pick it. Hold it to open the artist.
+          </AppText>
+        </Inset>
+        <BottomSpacer />
+      </ScrollView>
+    </Fill>
+  );
+}
+
+const Body = styled.View`
+  margin: 16px 0;
+`;

@@ -1,0 +1,24 @@
+import { clamp, mapValues } from 'es-toolkit';
+import type { GridMetrics } from '../../../domain/stageGrid';
+import { MIN_TARGET_SIZE } from '../../../theme/metrics';
+
+export const BLOCK_GAP = { horizontal: 4, vertical: 2 };
+/** Fits "10:30 PM" in the badge font, which does not scale in this column. */
+export const HOUR_COLUMN_WIDTH = 68;
+
+const UNSCALED_METRICS: GridMetrics = {
+  hourHeight: 138,
+  // A 20-minute set is just tall enough to tap.
+  minBlockHeight: MIN_TARGET_SIZE + BLOCK_GAP.vertical,
+  minColumnWidth: 122,
+  minLaneWidth: 104,
+};
+
+/** The grid grows with the system's text size, so a block holds the same text at every size. */
+export function getGridScale(fontScale: number): number {
+  return clamp(fontScale, 1, 2);
+}
+
+export function getGridMetrics(fontScale: number): GridMetrics {
+  return mapValues(UNSCALED_METRICS, points => Math.round(points * getGridScale(fontScale)));
+}

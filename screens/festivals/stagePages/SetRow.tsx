@@ -1,0 +1,161 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { Badge } from '../../../components/controls/Badge';
+import { Icon } from '../../../components/controls/Icon';
+import { Touchable } from '../../../components/controls/Touchable';
+import { formatTime } from '../../../formatters/dates';
+import { joinDetails } from '../../../formatters/text';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../../hooks/useStore';
+import type { LineupSlot } from '../../../services/api/types';
+import type { SetState } from '../../../store/festivals/setSelectors';
+import { togglePick } from '../../../store/member/memberThunks';
+import { AppText } from '../../../theme/AppText';
+import { MIN_TARGET_SIZE, RADIUS, SCREEN_MARGIN } from '../../../theme/metrics';
+import { Fill, Inset, Row, WrappingRow } from '../../../theme/primitives';
+import { getStageColor } from '../../../theme/themes';
+import { describeSet, formatPickLabel, PHASE_LABELS } from '../describeSet';
+import { useSetState } from '../useSetState';
+
+const MAX_TIME_FONT_SCALE = 1.3;
+
+function SetTimes({ slot, isOver }: { slot: LineupSlot; isOver: boolean }): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
+  const startTime = formatTime(slot.startAt);
+  const hasDayPeriod = startTime.length > '00:00'.length;
+  return (
+    <View style={{ minWidth: (hasDayPeriod ? 76 : 48) * fontScale }}>
+      <AppText
+        variant="bodyStrong"
+        color={isOver ? 'textSecondary' : 'textPrimary'}
+        maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+      >
+        {startTime}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
+        {formatTime(slot.endAt)}
+      </AppText>
+    </View>
+  );
+}
+
+function SetMarks({ genre, phase, isPicked, overlapText }: SetState): ReactElement {
+  // The overlap replaces the genre, so that a pick rarely changes the height of a row.
+  const details = joinDetails(phase !== 'running' && PHASE_LABELS[phase], !overlapText && genre);
+  return (
+    <Marks $gap={8}>
+      {phase === 'running' && <Badge label={PHASE_LABELS.running} tone="accent" />}
+      {details ? (
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {details}
+        </AppText>
+      ) : null}
+      {overlapText !== null &&
+        (isPicked ? (
+          <Badge icon="alert" label={overlapText} tone="warning" />
+        ) : (
+          <AppText variant="badge" color="warning">
+            {overlapText}
+          </AppText>
+        ))}
+    </Marks>
+  );
+}
+
+interface SetRowProps {
+  slot: LineupSlot;
+  festivalId: string;
+  stageIndex: number;
+  isCancelled: boolean;
+  isHighlighted: boolean;
+}
+
+export const SetRow = memo(function SetRow({
+  slot,
+  festivalId,
+  stageIndex,
+  isCancelled,
+  isHighlighted,
+}: SetRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const theme = useTheme();
+  const set = useSetState(slot, isCancelled);
+  const isOver = isCancelled || set.phase === 'ended';
+  const barColor = set.isPicked ? getStageColor(theme, stageIndex) : theme.colors.divider;
+
+  return (
+    <Inset style={isHighlighted && { backgroundColor: theme.colors.surface }}>
+      <Content $gap={8}>
+        <ArtistLink
+          role="link"
+          aria-label={`${set.artistName}, ${describeSet(slot, set)}`}
+          onPress={() => navigation.navigate('Artist', { artistId: slot.artistId })}
+        >
+          <SetTimes slot={slot} isOver={isOver} />
+          <StageBar style={{ backgroundColor: barColor }} />
+          <Fill>
+            <Row $gap={4}>
+              <AppText
+                variant="bodyStrong"
+                color={isOver ? 'textSecondary' : 'textPrimary'}
+                numberOfLines={3}
+                style={isCancelled && styles.cancelled}
+              >
+                {set.artistName}
+              </AppText>
+              {set.isFavorite && <Icon name="star" size={16} color="accent" />}
+            </Row>
+            <SetMarks {...set} />
+          </Fill>
+        </ArtistLink>
+        {set.canTogglePick && (
+          <PickButton
+            aria-label={formatPickLabel(set)}
+            $isPicked={set.isPicked}
+            onPress={() => dispatch(togglePick(slot, festivalId))}
+          >
+            {set.isPicked ? <Icon name="minus" color="onAccent" /> : <Icon name="plus" />}
+          </PickButton>
+        )}
+      </Content>
+    </Inset>
+  );
+});
+
+const Content = styled(Row)`
+  border-bottom-width: 1px;
+  border-bottom-color: ${({ theme }) => theme.colors.divider};
+`;
+
+const ArtistLink = styled(Touchable)`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: 10px;
+  padding: 12px 0;
+`;
+
+const StageBar = styled.View`
+  width: 4px;
+  align-self: stretch;
+  border-radius: 2px;
+`;
+
+const Marks = styled(WrappingRow)`
+  min-height: 22px;
+`;
+
+const PickButton = styled(Touchable)<{ $isPicked: boolean }>`
+  width: ${MIN_TARGET_SIZE}px;
+  height: ${MIN_TARGET_SIZE}px;
+  align-items: center;
+  justify-content: center;
+  border: 2px solid
+    ${({ theme, $isPicked }) => ($isPicked ? theme.colors.accent : theme.colors.outline)};
+  border-radius: ${RADIUS.control}px;
+  background-color: ${({ theme, $isPicked }) => ($isPicked ? theme.colors.accent : 'transparent')};
+`;
+
+const styles = StyleSheet.create({ cancelled: { textDecorationLine: 'line-through' } });

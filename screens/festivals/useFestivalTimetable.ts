@@ -1,0 +1,42 @@
+import { sortBy } from 'es-toolkit';
+import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+import type { FestivalTimetable } from '../../domain/stageLineups';
+import { toLoadable, useFestival, type Loadable } from '../../hooks/useEntities';
+import { useAppSelector } from '../../hooks/useStore';
+import type { Festival } from '../../services/api/types';
+import { catalogApi } from '../../store/api/catalogApi';
+import {
+  selectDaysByFestivalId,
+  selectSyncCheckpoint,
+  selectVenuesById,
+} from '../../store/catalog/catalogSelectors';
+import type { RootState } from '../../store/types';
+
+function selectStartsBeforeSyncWindow(state: RootState, festival: Festival): boolean {
+  return festival.startDate < (selectSyncCheckpoint(state)?.window.minEndAt ?? '');
+}
+
+/** Reads the synced days, and requests them only for a festival that is too old to be synced. */
+export function useFestivalTimetable(festivalId: string): Loadable<FestivalTimetable> {
+  const loadableFestival = useFestival(festivalId);
+  const festival = loadableFestival.status === 'ready' ? loadableFestival.entity : undefined;
+  const venue = useAppSelector(state => festival && selectVenuesById(state)[festival.venueId]);
+  const syncedDays = useAppSelector(
+    state => festival && selectDaysByFestivalId(state)[festival.id],
+    shallowEqual,
+  );
+  const isOld = useAppSelector(state => festival && selectStartsBeforeSyncWindow(state, festival));
+  const query = catalogApi.useGetAllPerformancesQuery({ festivalId }, { skip: !isOld });
+  const fetchedDays = query.currentData;
+  const timeZone = venue?.timeZone ?? 'UTC';
+
+  const timetable = useMemo(() => {
+    const days = isOld ? (fetchedDays ?? syncedDays) : (syncedDays ?? []);
+    return festival && days && { festival, days: sortBy(days, ['startAt']), timeZone };
+  }, [festival, fetchedDays, isOld, syncedDays, timeZone]);
+
+  return loadableFestival.status === 'ready'
+    ? toLoadable({ ...query, currentData: timetable })
+    : loadableFestival;
+}

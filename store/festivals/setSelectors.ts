@@ -1,0 +1,50 @@
+import { getTimePhase, type TimePhase } from '../../domain/performances';
+import { findOverlappingSlots, getOverlapMinutes } from '../../domain/timetable';
+import { formatPickOverlaps, type PickOverlap } from '../../formatters/festivalSets';
+import type { LineupSlot } from '../../services/api/types';
+import { selectArtistsById, selectSlotsById } from '../catalog/catalogSelectors';
+import { selectNow } from '../deviceSlice';
+import { selectIsFavorite, selectIsPicked, selectPickedSlots } from '../member/memberSelectors';
+import type { RootState } from '../types';
+
+/** Every field is a primitive, so a shallow comparison detects whether a set must render again. */
+export interface SetState {
+  artistName: string;
+  genre: string;
+  phase: TimePhase | 'cancelled';
+  isFavorite: boolean;
+  isPicked: boolean;
+  /** False for a set that is cancelled, or too old to be synced, unless there is a pick to remove. */
+  canTogglePick: boolean;
+  overlapText: string | null;
+}
+
+function selectArtistName(state: RootState, slot: LineupSlot): string {
+  return selectArtistsById(state)[slot.artistId]?.name ?? 'Unknown artist';
+}
+
+function selectPickOverlaps(state: RootState, slot: LineupSlot): PickOverlap[] {
+  return findOverlappingSlots(slot, selectPickedSlots(state))
+    .filter(pickedSlot => pickedSlot.performance.status !== 'cancelled')
+    .map(pickedSlot => ({
+      artistName: selectArtistName(state, pickedSlot),
+      minutes: getOverlapMinutes(slot, pickedSlot),
+    }));
+}
+
+export function selectSetState(state: RootState, slot: LineupSlot, isCancelled: boolean): SetState {
+  const isPicked = selectIsPicked(state, slot.id);
+  return {
+    artistName: selectArtistName(state, slot),
+    genre: selectArtistsById(state)[slot.artistId]?.genre ?? '',
+    phase: isCancelled ? 'cancelled' : getTimePhase(slot, selectNow(state)),
+    isFavorite: selectIsFavorite(state, slot.artistId),
+    isPicked,
+    canTogglePick: isPicked || (!isCancelled && slot.id in selectSlotsById(state)),
+    overlapText: isCancelled ? null : formatPickOverlaps(selectPickOverlaps(state, slot), isPicked),
+  };
+}
+
+export function selectFestivalPickCount(state: RootState, festivalId: string): number {
+  return selectPickedSlots(state).filter(slot => slot.performance.festivalId === festivalId).length;
+}
