@@ -48,6 +48,15 @@ export const passwordResetSchema = z.object({
   password: limitLength(z.string(), PasswordResetInput.password),
 });
 
+export const DELETION_KEYWORD = 'DELETE';
+
+export const accountDeletionSchema = z.object({
+  confirmation: textSchema.refine(
+    text => text.toUpperCase() === DELETION_KEYWORD,
+    `Type the word ${DELETION_KEYWORD} first`,
+  ),
+});
+
 export const ticketSchema = z.object({
   show: z.custom<TicketShow>(Boolean, 'Choose the show this ticket is for'),
   seatText: limitLength(textSchema, TicketInput.seatText),

@@ -1,8 +1,11 @@
+import { orderBy, partition, sortBy } from 'es-toolkit';
 import type { Performance, Ticket, Venue } from '../services/api/types';
-import { getPerformanceArtworkUrl, type ArtistsById } from './performances';
+import { getPerformanceArtworkUrl, type ArtistsById, type TimeRange } from './performances';
 
 /** The fields of a ticket that describe its performance. */
 export type TicketShow = Pick<Ticket, 'performanceId' | 'performance'>;
+
+export type TicketPeriod = 'upcoming' | 'past';
 
 export interface TicketShowSources {
   artistsById: ArtistsById;
@@ -27,4 +30,14 @@ export function buildTicketShow(
       isListed: true,
     },
   };
+}
+
+/** A show is upcoming until it ends. Both groups start with the show nearest to `now`. */
+export function groupByPeriod<Item extends { performance: TimeRange }>(
+  items: Item[],
+  now: string,
+): Record<TicketPeriod, Item[]> {
+  const [upcoming, past] = partition(items, item => item.performance.endAt > now);
+  const getStartAt = (item: Item): string => item.performance.startAt;
+  return { upcoming: sortBy(upcoming, [getStartAt]), past: orderBy(past, [getStartAt], ['desc']) };
 }

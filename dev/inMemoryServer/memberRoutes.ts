@@ -1,3 +1,5 @@
+import { keyBy } from 'es-toolkit';
+import { buildTicketShow } from '../../domain/tickets';
 import type { ApiSchemas } from '../../services/api/types';
 import { findAccountByToken, getAccount } from './accounts';
 import { summarizeArtist } from './catalogQueries';
@@ -43,26 +45,18 @@ function buildTicket(
   input: ApiSchemas['TicketInput'],
   createdAt = getNow().toISOString(),
 ): ApiSchemas['Ticket'] {
-  const { title, startAt, endAt, status, venueId, posterUrl, published } = getById(
-    catalog.performances,
-    input.performanceId,
-  );
-  const venueName = getById(catalog.venues, venueId).name;
+  const performance = getById(catalog.performances, input.performanceId);
+  const show = buildTicketShow(performance, {
+    artistsById: keyBy(catalog.artists, artist => artist.id),
+    venuesById: keyBy(catalog.venues, venue => venue.id),
+  });
   return {
     bookingNo: null,
     note: null,
     ...input,
     id,
     createdAt,
-    performance: {
-      title,
-      startAt,
-      endAt,
-      status,
-      venueName,
-      artworkUrl: posterUrl,
-      isListed: published,
-    },
+    performance: { ...show.performance, isListed: performance.published },
   };
 }
 

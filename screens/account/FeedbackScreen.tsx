@@ -1,6 +1,40 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { StackHeader } from '../../components/layout/headers';
+import { KeyboardScreen } from '../../components/layout/KeyboardScreen';
+import { MessageState } from '../../components/states/MessageState';
+import { NoticeList } from '../../components/states/NoticeList';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routeParams';
+import { selectIsOnline } from '../../store/deviceSlice';
+import { FeedbackForm } from './FeedbackForm';
+import { SessionExpiredCard } from './SessionExpiredCard';
 
-export function FeedbackScreen(): ReactElement {
-  return <StackHeader title="Feedback" />;
+export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactElement {
+  const isOnline = useAppSelector(selectIsOnline);
+  const [isSent, setIsSent] = useState(false);
+
+  return (
+    <KeyboardScreen>
+      <StackHeader title="Feedback" />
+      {isSent ? (
+        <ScrollView>
+          <SessionExpiredCard />
+          <NoticeList />
+          <MessageState
+            icon="heart-outline"
+            title="Thanks"
+            message={
+              isOnline
+                ? 'Your message is on its way to the editors.'
+                : 'Your message is saved, and goes out when you’re back online.'
+            }
+            action={{ label: 'Done', onPress: navigation.goBack }}
+          />
+        </ScrollView>
+      ) : (
+        <FeedbackForm onSent={() => setIsSent(true)} />
+      )}
+    </KeyboardScreen>
+  );
 }

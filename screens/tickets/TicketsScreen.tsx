@@ -1,6 +1,124 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { range } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { Chip, ChipRow } from '../../components/controls/Chip';
+import { createOptions } from '../../components/controls/choices';
+import { IconButton } from '../../components/controls/IconButton';
+import { BottomSpacer } from '../../components/layout/BottomBar';
 import { StackHeader } from '../../components/layout/headers';
+import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
+import { CatalogGate, MemberGate } from '../../components/states/commonStates';
+import { MessageState } from '../../components/states/MessageState';
+import { NoticeList } from '../../components/states/NoticeList';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { Skeleton, SkeletonBlock } from '../../components/states/skeletons';
+import type { TicketPeriod } from '../../domain/tickets';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectTicketsByPeriod } from '../../store/account/ticketSelectors';
+import { selectTickets, selectUser } from '../../store/member/memberSelectors';
+import { selectIsSyncing } from '../../store/sync/syncSlice';
+import { Screen } from '../../theme/primitives';
+import { SessionExpiredCard } from '../account/SessionExpiredCard';
+import { TicketCard } from './TicketCard';
+
+const PERIOD_OPTIONS = createOptions<TicketPeriod>({ upcoming: 'Upcoming', past: 'Past' });
+
+function TicketsSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {range(3).map(index => (
+        <SkeletonBlock key={index} height={176} />
+      ))}
+    </Skeleton>
+  );
+}
+
+function TicketsEmptyState({ period }: { period: TicketPeriod }): ReactElement {
+  const navigation = useAppNavigation();
+  const isLoading = useAppSelector(
+    state => selectTickets(state).length === 0 && selectIsSyncing(state),
+  );
+  if (isLoading) {
+    return <TicketsSkeleton />;
+  }
+  return period === 'upcoming' ? (
+    <MessageState
+      icon="ticket-outline"
+      title="No upcoming tickets"
+      message="Keep your seat and booking number here. They’re with you at the door, even with no signal."
+      action={{ label: 'Add a ticket', onPress: () => navigation.navigate('TicketForm') }}
+    />
+  ) : (
+    <MessageState
+      icon="history"
+      title="No past tickets"
+      message="A ticket moves here when its show ends."
+    />
+  );
+}
+
+function TicketList(): ReactElement {
+  const [period, setPeriod] = useState<TicketPeriod>('upcoming');
+  const tickets = useAppSelector(selectTicketsByPeriod)[period];
+  return (
+    <>
+      <ChipRow>
+        {PERIOD_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            isSelected={value === period}
+            onPress={() => setPeriod(value)}
+          />
+        ))}
+      </ChipRow>
+      <OfflineBanner />
+      <FlashList
+        key={period}
+        data={tickets}
+        renderItem={({ item }) => <TicketCard ticket={item} />}
+        keyExtractor={ticket => ticket.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<SyncRefreshControl />}
+        ListHeaderComponent={
+          <>
+            <SessionExpiredCard />
+            <NoticeList />
+          </>
+        }
+        ListEmptyComponent={
+          <CatalogGate subject="your tickets" skeleton={<TicketsSkeleton />}>
+            <TicketsEmptyState period={period} />
+          </CatalogGate>
+        }
+        ListFooterComponent={BottomSpacer}
+      />
+    </>
+  );
+}
 
 export function TicketsScreen(): ReactElement {
-  return <StackHeader title="Tickets" />;
+  const navigation = useAppNavigation();
+  const isMember = useAppSelector(state => selectUser(state) !== null);
+  return (
+    <Screen>
+      <StackHeader title="My tickets">
+        {isMember && (
+          <IconButton
+            icon="plus"
+            label="Add ticket"
+            onPress={() => navigation.navigate('TicketForm')}
+          />
+        )}
+      </StackHeader>
+      <MemberGate
+        icon="ticket-outline"
+        title="Sign in to see your tickets"
+        message="Keep seats and booking numbers with you, even with no signal."
+      >
+        <TicketList />
+      </MemberGate>
+    </Screen>
+  );
 }

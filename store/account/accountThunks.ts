@@ -19,7 +19,9 @@ export function signInWithProvider(provider: ProviderName): AppThunk<Promise<voi
     const credential = await identityProviders[provider]
       ?.requestCredential(nonce)
       .catch((cause: unknown) => {
-        throw new IdentityProviderError(`requestCredential failed for ${provider}`, { cause });
+        throw new IdentityProviderError(
+          `requestCredential failed for ${provider}: ${String(cause)}`,
+        );
       });
     if (credential) {
       await dispatch(signIn('/auth/oauth', { provider, ...credential }));

@@ -9,7 +9,7 @@ import { Column, WrappingRow } from '../../../theme/primitives';
 import { EmailField, PasswordField, SubmitButton } from './authFields';
 import { ProviderButtons } from './ProviderButtons';
 import type { StepProps } from './steps';
-import { useAuthForm } from './useAuthForm';
+import { useAuthForm } from '../useAuthForm';
 
 export function LoginForm({ email, onChangeStep }: StepProps): ReactElement {
   const dispatch = useAppDispatch();

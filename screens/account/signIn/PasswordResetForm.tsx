@@ -7,7 +7,7 @@ import { signIn } from '../../../store/session/sessionThunks';
 import { Column } from '../../../theme/primitives';
 import { PasswordField, SubmitButton } from './authFields';
 import type { StepProps } from './steps';
-import { useAuthForm } from './useAuthForm';
+import { useAuthForm } from '../useAuthForm';
 
 export function PasswordResetForm({ email, onChangeStep }: StepProps): ReactElement {
   const dispatch = useAppDispatch();

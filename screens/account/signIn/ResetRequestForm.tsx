@@ -6,7 +6,7 @@ import { requestResetCode } from '../../../store/account/accountThunks';
 import { Column } from '../../../theme/primitives';
 import { EmailField, SubmitButton } from './authFields';
 import type { StepProps } from './steps';
-import { useAuthForm } from './useAuthForm';
+import { useAuthForm } from '../useAuthForm';
 
 export function ResetRequestForm({ email, onChangeStep }: StepProps): ReactElement {
   const dispatch = useAppDispatch();

@@ -5,7 +5,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { FormTextField } from '../../../components/inputs/TextField';
 import { INPUT_LIMITS } from '../../../services/api/inputLimits.generated';
 import { RefusalMessage } from '../RefusalMessage';
-import type { AuthSubmission } from './useAuthForm';
+import type { AuthSubmission } from '../useAuthForm';
 
 const NEW_PASSWORD_HINT = `At least ${INPUT_LIMITS.RegistrationInput.password.minLength} characters`;
 

@@ -7,8 +7,8 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { showErrorToast } from '../../../components/states/toasts';
-import { getApiFailure } from '../../../services/api/apiError';
+import { showErrorToast } from '../../components/states/toasts';
+import { getApiFailure } from '../../services/api/apiError';
 
 export interface AuthSubmission {
   isSubmitting: boolean;

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { formatCount } from '../../formatters/text';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectIsSessionExpired } from '../../store/session/sessionSlice';
+import { openSignInPrompt } from '../../store/session/signInPromptSlice';
+import { selectQueuedWrites } from '../../store/writeQueue/writeQueueSlice';
+import { WarningCard } from './WarningCard';
+
+export function SessionExpiredCard(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const isExpired = useAppSelector(selectIsSessionExpired);
+  const writeCount = useAppSelector(state => selectQueuedWrites(state).length);
+  if (!isExpired) {
+    return null;
+  }
+  return (
+    <WarningCard
+      icon="account-clock-outline"
+      title="Your sign-in has expired"
+      message={
+        writeCount > 0
+          ? `${formatCount(writeCount, 'change')} will stay on this phone until you sign in.`
+          : 'Everything you saved is still here. Sign in to keep it up to date.'
+      }
+      action={{
+        label: 'Sign in again',
+        onPress: () => dispatch(openSignInPrompt({ title: 'Sign in again' })),
+      }}
+    />
+  );
+}
