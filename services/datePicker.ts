@@ -1,8 +1,10 @@
-/** An inline wheel picker. `value` is read and reported in the device's time zone. */
+export const DATE_PICKER_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+
+/** An inline wheel picker. `value` has no time zone, and the `DATE_PICKER_FORMATS` form of `mode`. */
 export interface DatePickerProps {
   label: string;
-  mode: 'date' | 'time' | 'datetime';
-  value: Date;
+  mode: keyof typeof DATE_PICKER_FORMATS;
+  value: string;
   isDark: boolean;
-  onChange: (value: Date) => void;
+  onChange: (value: string) => void;
 }

@@ -4,6 +4,7 @@ import { listEntityReferences } from '../sampleCatalog/listEntityReferences';
 import { getEntityName } from '../sampleCatalog/sampleFields';
 import { getAccount } from './accounts';
 import { includesText, matchesFilters, RESOURCE_NAMES } from './catalogQueries';
+import { createEditorSummaryRoutes } from './editorSummaryRoutes';
 import { getById, getNewestFirstPage, getPage, HttpError } from './responses';
 import type { ApiRequest, ApiState, CatalogEntity, ResourceName, Routes } from './types';
 
@@ -135,6 +136,7 @@ export function assertEditor(state: ApiState, token: ApiRequest['token']): void 
 /** The caller guards these routes with `assertEditor`. */
 export function createEditorRoutes(state: ApiState): Routes {
   const routes: Routes = {
+    ...createEditorSummaryRoutes(state),
     'GET /editor/feedback': ({ query }) => getNewestFirstPage(state.feedback, query),
   };
   for (const resourceName of RESOURCE_NAMES) {
