@@ -1,0 +1,103 @@
+import { isEqual, pick } from 'es-toolkit';
+import { mapTimes, shiftTimes } from '../../../../domain/editor/showTimes';
+import type { EntitySummary } from '../../../../domain/editor/types';
+import { getInstant, getWallClock } from '../../../../domain/editor/wallClock';
+import type { PerformanceValues } from './performanceSchema';
+
+type Edits = Partial<PerformanceValues>;
+
+/** The show keeps its length. Its slots stay until the editor accepts `MoveSetsOffer`. */
+export function moveShow(startAt: string, values: PerformanceValues): Edits {
+  return {
+    endAt: shiftTimes(values, values.startAt, startAt).endAt,
+    lineupBaseAt: values.lineup.length > 0 ? values.lineupBaseAt : startAt,
+    // The server derives it from the new start.
+    festivalDate: null,
+  };
+}
+
+export function moveLineup({ lineup, lineupBaseAt, startAt }: PerformanceValues): Edits {
+  return {
+    lineup: lineup.map(slot => shiftTimes(slot, lineupBaseAt, startAt)),
+    lineupBaseAt: startAt,
+  };
+}
+
+/** The slot keeps its length. */
+export function moveSlot(startAt: string, { lineup }: PerformanceValues, slotIndex: number): Edits {
+  return {
+    lineup: lineup.map((slot, index) =>
+      index === slotIndex ? shiftTimes(slot, slot.startAt, startAt) : slot,
+    ),
+  };
+}
+
+/** Fans see a lineup in time order, so two acts change order by exchanging their times and stages. */
+export function swapWithPreviousSlot({ lineup }: PerformanceValues, slotIndex: number): Edits {
+  const actsByIndex = { [slotIndex - 1]: lineup[slotIndex], [slotIndex]: lineup[slotIndex - 1] };
+  return {
+    lineup: lineup.map((slot, index) => {
+      const { slotId, artist } = actsByIndex[index] ?? slot;
+      return { ...slot, slotId, artist };
+    }),
+  };
+}
+
+/** Every time keeps its clock reading, now in the zone of `venue`. */
+export function adoptVenueTimeZone(venue: EntitySummary | null, values: PerformanceValues): Edits {
+  const timeZone = venue?.timeZone;
+  if (!timeZone || timeZone === values.timeZone) {
+    return {};
+  }
+  const convertInstant = (instant: string): string =>
+    getInstant(getWallClock(instant, values.timeZone), timeZone);
+  return {
+    timeZone,
+    startAt: convertInstant(values.startAt),
+    endAt: convertInstant(values.endAt),
+    lineupBaseAt: convertInstant(values.lineupBaseAt),
+    ticketOpenAt: values.ticketOpenAt && convertInstant(values.ticketOpenAt),
+    lineup: values.lineup.map(slot => mapTimes(slot, convertInstant)),
+  };
+}
+
+export function duplicateShow(values: PerformanceValues): PerformanceValues {
+  return {
+    ...values,
+    published: false,
+    updatedAt: undefined,
+    status: 'scheduled',
+    lineup: values.lineup.map(slot => ({ ...slot, slotId: undefined })),
+  };
+}
+
+function getAnnouncedFields(values: PerformanceValues): object {
+  return {
+    ...pick(values, ['published', 'status', 'startAt', 'endAt']),
+    isHidden: isHidden(values),
+    lineup: values.lineup.map(({ artist, stage, startAt, endAt }) => [
+      artist?.id,
+      stage.trim(),
+      startAt,
+      endAt,
+    ]),
+  };
+}
+
+function isHidden({ published, venue, festival }: PerformanceValues): boolean {
+  return !published || venue?.published === false || festival?.published === false;
+}
+
+/** Members hear when a visible show that has not ended changes its status, times or sets, or is hidden. */
+export function isNotifyingChange(
+  savedValues: PerformanceValues,
+  values: PerformanceValues,
+  now: string,
+): boolean {
+  const isUpcoming = savedValues.endAt > now || values.endAt > now;
+  return (
+    isUpcoming &&
+    !isHidden(savedValues) &&
+    !isEqual(getAnnouncedFields(savedValues), getAnnouncedFields(values))
+  );
+}

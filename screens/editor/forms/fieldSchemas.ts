@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import type { EntitySummary } from '../../../domain/editor/types';
+import { parseWebUrl } from '../../../domain/editor/webLinks';
+
+const WEB_URL_MESSAGE = 'Enter a web address, like https://example.com';
+
+interface TextLimits {
+  minLength?: number;
+  maxLength: number;
+}
+
+export const baseFieldSchemas = { published: z.boolean(), updatedAt: z.string().optional() };
+
+/** Converts a chosen entity to its id. */
+export const referenceSchema = z.custom<EntitySummary>().transform(summary => summary.id);
+
+/** Returns a transform that reports `message` where `parseValue` returns null. */
+function createParser<Input, Output>(
+  parseValue: (value: Input) => Output | null,
+  message: string,
+): (value: Input, context: z.RefinementCtx) => Output {
+  return (value, context) => {
+    const parsedValue = parseValue(value);
+    if (parsedValue === null) {
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    }
+    return parsedValue;
+  };
+}
+
+export function createRequiredReferenceSchema(
+  message: string,
+): z.ZodType<string, EntitySummary | null> {
+  return referenceSchema.nullable().transform(createParser(id => id, message));
+}
+
+export function createTextSchema({ minLength = 0, maxLength }: TextLimits): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength, 'Fill in this field')
+    .max(maxLength, `Use at most ${maxLength} characters`);
+}
+
+export function createWebUrlSchema(limits: TextLimits): z.ZodType<string, string> {
+  return createTextSchema(limits).transform(createParser(parseWebUrl, WEB_URL_MESSAGE));
+}
+
+export function createNumberSchema(
+  parseNumber: (text: string) => number | null,
+  { minimum, maximum }: { minimum: number; maximum: number },
+  message: string,
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform(createParser(parseNumber, message))
+    .pipe(z.number().min(minimum, message).max(maximum, message));
+}
+
+/** Converts blank text to null, and passes other text to `schema`. */
+export function allowBlank<Output>(
+  schema: z.ZodType<Output, string>,
+): z.ZodType<Output | null, string> {
+  return z
+    .string()
+    .transform(text => text.trim() || null)
+    .pipe(schema.nullable());
+}
+
+export function createListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+  { maxItems }: { maxItems: number },
+): z.ZodArray<Item> {
+  return z.array(itemSchema).max(maxItems, `List at most ${maxItems}`);
+}

@@ -1,0 +1,120 @@
+import { upperFirst } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { Chip } from '../../../components/controls/Chip';
+import type { Option } from '../../../components/controls/choices';
+import { IconButton } from '../../../components/controls/IconButton';
+import { StackHeader } from '../../../components/layout/headers';
+import { ListToolbar } from '../../../components/lists/ListToolbar';
+import { SyncRefreshControl } from '../../../components/lists/SyncRefreshControl';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { MessageState } from '../../../components/states/MessageState';
+import type { SummaryQuery } from '../../../domain/editor/types';
+import { ENTITY_NOUNS } from '../../../formatters/editor';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { usePages } from '../../../hooks/usePages';
+import type { EntityType } from '../../../services/api/types';
+import { editorApi } from '../../../store/editor/editorApi';
+import { Screen } from '../../../theme/primitives';
+import { DraftOfferSheet } from '../shared/DraftOfferSheet';
+import { ENTITY_ICONS } from '../shared/entityIcons';
+import { PagedList } from '../shared/PagedList';
+import { EntityListRow } from './EntityListRow';
+import { usePublishToggle } from './usePublishToggle';
+
+const VISIBILITY_OPTIONS: Option<SummaryQuery['visibility']>[] = [
+  { value: undefined, label: 'All' },
+  { value: 'draft', label: 'Drafts' },
+  { value: 'hidden', label: 'Hidden' },
+];
+
+const UNPUBLISH_WARNINGS: Partial<Record<EntityType, string>> = {
+  artist: 'Fans will no longer see this artist, or their albums, sets and setlists.',
+  venue:
+    'Fans will no longer see this venue or its shows. Members who follow an upcoming one are notified.',
+  performance:
+    'Fans will no longer see this show. Unless it is over, members who follow it are notified.',
+  festival:
+    'Fans will no longer see this festival or its days. Unless it is over, members who follow it are notified.',
+};
+
+export function EntityList({ entityType }: { entityType: EntityType }): ReactElement {
+  const navigation = useAppNavigation();
+  const { singular, plural } = ENTITY_NOUNS[entityType];
+  const [searchText, setSearchText] = useState('');
+  const [visibility, setVisibility] = useState<SummaryQuery['visibility']>();
+  const searchQuery = useDebouncedValue(searchText.trim()) || undefined;
+  const query = editorApi.useGetSummaryPagesInfiniteQuery({
+    entityType,
+    visibility,
+    q: searchQuery,
+  });
+  const pages = usePages(query);
+  const { togglePublished, pendingId, unpublishPrompt, draftPrompt } = usePublishToggle();
+  const createAction = {
+    label: `New ${singular}`,
+    onPress: () => navigation.navigate('EditorForm', { entityType }),
+  };
+
+  function clearFilters(): void {
+    setSearchText('');
+    setVisibility(undefined);
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={upperFirst(plural)}>
+        <IconButton icon="plus" {...createAction} />
+      </StackHeader>
+      <ListToolbar
+        search={{ placeholder: `Search ${plural}`, value: searchText, onChangeText: setSearchText }}
+      >
+        {VISIBILITY_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={label}
+            label={label}
+            isSelected={value === visibility}
+            onPress={() => setVisibility(value)}
+          />
+        ))}
+      </ListToolbar>
+      <PagedList
+        subject={plural}
+        pages={pages}
+        refreshControl={<SyncRefreshControl onRefresh={() => void query.refetch()} />}
+        renderItem={({ item }) => (
+          <EntityListRow
+            summary={item}
+            isBusy={item.id === pendingId}
+            onToggle={() => void togglePublished(item)}
+          />
+        )}
+        emptyState={
+          searchQuery || visibility ? (
+            <MessageState
+              icon="magnify"
+              title="Nothing found."
+              message="Try another search or filter."
+              action={{ label: `Show all ${plural}`, onPress: clearFilters }}
+            />
+          ) : (
+            <MessageState
+              icon={ENTITY_ICONS[entityType]}
+              title={`No ${plural} yet`}
+              message="What you add stays a draft until you publish it."
+              action={{ ...createAction, label: `Add the first ${singular}` }}
+            />
+          )
+        }
+      />
+      <ConfirmSheet
+        {...unpublishPrompt.sheetProps}
+        title={`Unpublish “${unpublishPrompt.content?.title ?? ''}”?`}
+        message={UNPUBLISH_WARNINGS[entityType] ?? `Fans will no longer see this ${singular}.`}
+        confirmLabel="Unpublish"
+        onConfirm={() => unpublishPrompt.submitAnswer('confirm')}
+      />
+      <DraftOfferSheet prompt={draftPrompt} />
+    </Screen>
+  );
+}
