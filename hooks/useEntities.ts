@@ -49,7 +49,7 @@ export function toLoadable<Entity>(
 }
 
 /** `id` can come from a link, so an inherited key such as "constructor" must not match. */
-function useStoredEntity<Entity>(
+export function useStoredEntity<Entity>(
   selectEntitiesById: (state: RootState) => Record<string, Entity>,
   id: string,
 ): Entity | undefined {

@@ -16,6 +16,7 @@ import { addSessionListeners } from './session/sessionListeners';
 import { addSyncListeners } from './sync/syncListeners';
 import { requestSync } from './sync/syncSlice';
 import type { AppDispatch, RootState } from './types';
+import { addUpdateListeners } from './updates/updateListeners';
 import { addWidgetListeners } from './widgets/widgetListeners';
 import { addWriteQueueListeners } from './writeQueue/writeQueueListeners';
 
@@ -32,6 +33,7 @@ const LISTENER_GROUPS = [
   addCatalogListeners,
   addReminderListeners,
   addPushListeners,
+  addUpdateListeners,
   addWidgetListeners,
 ];
 

@@ -34,11 +34,12 @@ export const RESOURCE_PATHS = {
   news: 'news',
 } as const satisfies Record<EntityType, string>;
 
+/** Ids get a prefix: RTK Query keys a plain object by them, and a link can supply "constructor". */
 export function createTags(
   type: EntityType,
   entities: { id: string }[] = [],
 ): { type: EntityType; id: string }[] {
-  return entities.map(({ id }) => ({ type, id }));
+  return entities.map(({ id }) => ({ type, id: `id:${id}` }));
 }
 
 /**
@@ -58,7 +59,7 @@ export const catalogApi = createApi({
     ): ReturnType<typeof build.query<Entity, string>> =>
       build.query<Entity, string>({
         query: id => ({ url: `/${RESOURCE_PATHS[type]}/${encodeURIComponent(id)}` }),
-        providesTags: (_entity, _error, id) => [{ type, id }],
+        providesTags: (_entity, _error, id) => createTags(type, [{ id }]),
       });
 
     const definePages = <Entity extends { id: string }, Query extends object>(
@@ -103,9 +104,8 @@ export const catalogApi = createApi({
           isEveryPage: true,
         }),
         // The server resends a performance whenever one of its setlists changes.
-        providesTags: (_setlists, _error, performanceId) => [
-          { type: 'performance', id: performanceId },
-        ],
+        providesTags: (_setlists, _error, performanceId) =>
+          createTags('performance', [{ id: performanceId }]),
       }),
     };
   },

@@ -22,7 +22,7 @@ const MAX_PREFETCHED_IMAGES_PER_KIND = 40;
 function getChangedTags(changes: ChangeSet): ReturnType<typeof createTags> {
   return [
     ...COLLECTION_NAMES.flatMap(name => createTags(COLLECTION_ENTITY_TYPES[name], changes[name])),
-    ...changes.deletions.map(({ entityType, id }) => ({ type: entityType, id })),
+    ...changes.deletions.flatMap(deletion => createTags(deletion.entityType, [deletion])),
   ];
 }
 

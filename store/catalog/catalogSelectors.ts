@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { groupBy, keyBy, sortBy, uniqBy } from 'es-toolkit';
 import { compareStrings } from '../../domain/dates';
 import { getPerformanceArtworkUrl, type ScheduledSlot } from '../../domain/performances';
+import { sortShows } from '../../domain/showLists';
 import type {
   Album,
   ArtistSummary,
@@ -33,10 +34,7 @@ export const selectVenuesById = (state: RootState): Record<string, Venue> =>
 
 /** Sorted by start time, then title. */
 export const selectPerformances = createSelector([selectPerformancesById], performancesById =>
-  Object.values(performancesById).sort(
-    (first, second) =>
-      compareStrings(first.startAt, second.startAt) || compareStrings(first.title, second.title),
-  ),
+  sortShows(Object.values(performancesById)),
 );
 
 /** Sorted by start date. */
