@@ -131,3 +131,27 @@ test('Reminders and the chooser', async ({ backend, phone, captureScreen }) => {
   await phone.getButton('Set reminder').click();
   await captureScreen('reminder-exact-alarms');
 });
+
+test('A show with a reminder and a calendar event', async ({
+  backend,
+  phone,
+  findEntity,
+  captureScreen,
+}) => {
+  const performance = await findEntity(
+    'performances',
+    ({ type, status, startAt }) =>
+      type === 'gig' &&
+      status === 'scheduled' &&
+      new Date(startAt) > addMinutes(SCREENSHOT_TIME, 30),
+  );
+  await phone.launchApp(`performances/${performance.id}`, { account: backend.sampleMember });
+  await phone.getButton('Remind me').click();
+  await phone.getButton('Set reminder').click();
+  await phone.getButton('Add to calendar').click();
+  await phone.scrollBy(300);
+  await captureScreen('reminder-and-calendar-tiles');
+
+  await phone.launchApp('you');
+  await captureScreen('reminder-and-timetable-menu-rows');
+});

@@ -63,7 +63,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
           ListEmptyComponent={
             <MessageState
               icon="alarm"
-              title="No reminders coming up"
+              title="No reminders set"
               message="Tap Remind me on a show, or pick sets at a festival. Reminders need no signal."
               action={{
                 label: 'See what’s on',

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { TextButton } from '../../components/controls/buttons';
 import { Icon } from '../../components/controls/Icon';
+import { RadioRow } from '../../components/controls/RadioRow';
 import { Touchable } from '../../components/controls/Touchable';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { Sheet } from '../../components/sheets/Sheet';
 import { formatDateRange } from '../../formatters/dates';
-import { joinDetails } from '../../formatters/text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Festival } from '../../services/api/types';
 import { selectFestivalsWithPicks } from '../../store/timetable/timetableSelectors';
@@ -28,10 +28,6 @@ export function FestivalChooser({
 }: FestivalChooserProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const festivals = unionBy(useAppSelector(selectFestivalsWithPicks), [festival], ({ id }) => id);
-  const options = festivals.map(({ id, name, startDate, endDate }) => ({
-    value: id,
-    label: joinDetails(name, formatDateRange(startDate, endDate)),
-  }));
   const nameText = (
     <AppText variant="bodyStrong" numberOfLines={1}>
       {festival.name}
@@ -41,7 +37,7 @@ export function FestivalChooser({
   return (
     <>
       <Container $gap={16}>
-        {options.length > 1 ? (
+        {festivals.length > 1 ? (
           <MenuTarget
             aria-label={`${festival.name}, change festival`}
             onPress={() => setIsOpen(true)}
@@ -54,14 +50,20 @@ export function FestivalChooser({
         )}
         <TextButton icon="plus" label="Add sets" onPress={onAddSets} />
       </Container>
-      <OptionSheet
-        isVisible={isOpen}
-        title="Your festivals"
-        options={options}
-        value={festival.id}
-        onChange={onChange}
-        onClose={() => setIsOpen(false)}
-      />
+      <Sheet isVisible={isOpen} title="Your festivals" onClose={() => setIsOpen(false)}>
+        {festivals.map(({ id, name, startDate, endDate }) => (
+          <RadioRow
+            key={id}
+            label={name}
+            detail={formatDateRange(startDate, endDate)}
+            isSelected={id === festival.id}
+            onPress={() => {
+              onChange(id);
+              setIsOpen(false);
+            }}
+          />
+        ))}
+      </Sheet>
     </>
   );
 }

@@ -44,7 +44,7 @@ export function FestivalTimetable({
   }
 
   function openLineup(): void {
-    navigation.navigate('Festival', { festivalId: festival.id, date });
+    navigation.navigate('Festival', { festivalId: festival.id, date }, { pop: true });
   }
 
   return (

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { Badge } from '../../components/controls/Badge';
 import type { ScheduledSlot, TimePhase } from '../../domain/performances';
 import { getOverlapMinutes, type TimetableEntry } from '../../domain/timetable';
-import { formatMinutes } from '../../formatters/dates';
+import { formatOverlap } from '../../formatters/timetable';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectArtistsById } from '../../store/catalog/catalogSelectors';
 import { WrappingRow } from '../../theme/primitives';
@@ -25,9 +25,9 @@ export function PickBadges({ entry, phase }: PickBadgesProps): ReactElement | nu
     return null;
   }
 
-  function formatOverlap(otherSlot: ScheduledSlot): string {
+  function getOverlapLabel(otherSlot: ScheduledSlot): string {
     const artistName = artistsById[otherSlot.artistId]?.name ?? 'another set';
-    return `Overlaps ${artistName} by ${formatMinutes(getOverlapMinutes(slot, otherSlot))}`;
+    return formatOverlap(artistName, getOverlapMinutes(slot, otherSlot));
   }
 
   const unnamedCount = overlappingSlots.length - MAX_NAMED_OVERLAP_COUNT;
@@ -35,7 +35,7 @@ export function PickBadges({ entry, phase }: PickBadgesProps): ReactElement | nu
     <Container $gap={4}>
       {phase === 'running' && <Badge label="On now" tone="accent" />}
       {overlappingSlots.slice(0, MAX_NAMED_OVERLAP_COUNT).map((otherSlot, index) => (
-        <Badge key={index} icon="alert" label={formatOverlap(otherSlot)} tone="warning" />
+        <Badge key={index} icon="alert" label={getOverlapLabel(otherSlot)} tone="warning" />
       ))}
       {unnamedCount > 0 && <Badge label={`and ${unnamedCount} more`} tone="warning" />}
     </Container>

@@ -12,6 +12,7 @@ import { buildTimetable, type TimetableEntry } from '../../domain/timetable';
 import { formatTime } from '../../formatters/dates';
 import { useMotionDuration } from '../../hooks/useMotionDuration';
 import type { Festival } from '../../services/api/types';
+import { MOTION_DURATION_MS } from '../../theme/metrics';
 import { Inset } from '../../theme/primitives';
 import { PermissionWarning } from '../reminders/PermissionWarning';
 import { NowCard } from './NowCard';
@@ -43,7 +44,7 @@ export function PickList({ festival, slots, onAddSets }: PickListProps): ReactEl
   const entries = useMemo(() => buildTimetable(slots), [slots]);
   const timeColumnWidth = useTimeColumnWidth(slots);
   const listRef = useRef<FlashListRef<TimetableEntry<ScheduledSlot>>>(null);
-  const isAnimated = useMotionDuration() > 1;
+  const isAnimated = useMotionDuration() === MOTION_DURATION_MS;
 
   function scrollToSlot(slot: ScheduledSlot): void {
     void listRef.current?.scrollToIndex({ index: slots.indexOf(slot), animated: isAnimated });
@@ -74,7 +75,7 @@ export function PickList({ festival, slots, onAddSets }: PickListProps): ReactEl
       ListEmptyComponent={
         <MessageState
           icon="timeline-plus-outline"
-          title="Nothing picked for this day"
+          title="No picks on this day"
           message="Tap + on the sets you want to see."
           action={{ label: 'See the lineup', onPress: onAddSets }}
         />

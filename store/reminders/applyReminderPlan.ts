@@ -45,8 +45,14 @@ export function applyReminderPlan(shouldRecreateAll: boolean): AppThunk<Promise<
       shouldRecreateAll ? [] : scheduledNotifications,
       isEqual,
     );
-    for (const notification of missingNotifications) {
-      await reminderScheduler.scheduleNotification(notification);
+    const results = await Promise.allSettled(
+      missingNotifications.map(notification =>
+        reminderScheduler.scheduleNotification(notification),
+      ),
+    );
+    const failure = results.find(result => result.status === 'rejected');
+    if (failure) {
+      throw failure.reason;
     }
   };
 }
