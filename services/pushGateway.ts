@@ -1,4 +1,7 @@
+import type { ApiSchemas } from './api/types';
 import type { Subscribe } from './system';
+
+export type PushPlatform = ApiSchemas['DeviceInput']['platform'];
 
 export interface PushMessage {
   id: string;
@@ -8,5 +11,13 @@ export interface PushMessage {
 }
 
 export interface PushGateway {
+  platform: PushPlatform;
+  /** On iOS, every member who signs in on the phone gets the same token. */
+  getDeviceToken: () => Promise<string>;
+  /** Starts delivering the signed-in member's pushes to this device. */
+  register: (token: string, platform: PushPlatform) => Promise<void>;
+  /** Stops delivery. It needs no session, so it can be retried after sign-out. */
+  unregister: (token: string) => Promise<void>;
+  /** Reports each push that arrives while the app is open. */
   onMessage: Subscribe<PushMessage>;
 }

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectReminderPermission } from '../../store/reminders/remindersSlice';
+import { openReminderSettings } from '../../store/reminders/reminderThunks';
+import { SessionExpiredCard } from '../account/SessionExpiredCard';
+import { WarningCard } from '../account/WarningCard';
+
+/** Says why new updates or their pushes are not arriving. */
+export function DeliveryWarnings(): ReactElement {
+  const dispatch = useAppDispatch();
+  const isDenied = useAppSelector(selectReminderPermission) === 'notificationsDenied';
+  return (
+    <>
+      <OfflineBanner />
+      <SessionExpiredCard />
+      {isDenied && (
+        <WarningCard
+          icon="bell-off-outline"
+          title="Notifications are off on this phone"
+          message="You’ll only see changes when you open Sidestage."
+          action={{
+            label: 'Turn on notifications',
+            onPress: () => void dispatch(openReminderSettings()),
+          }}
+        />
+      )}
+    </>
+  );
+}
