@@ -1,8 +1,12 @@
 import type { View } from 'react-native';
 
+/** In pixels. */
+export const STORY_IMAGE_SIZE = { width: 1080, height: 1920 };
+
 export interface StorySharer {
-  /** Returns `view` as a 1080 x 1920 data URI. */
+  /** Returns `view` as a data URI of `STORY_IMAGE_SIZE`. */
   captureStory: (view: View) => Promise<string>;
+  /** False without Instagram, and in a build without a Meta app id. */
   isInstagramAvailable: () => Promise<boolean>;
   shareToInstagram: (imageUri: string) => Promise<void>;
   /** Also resolves when the user cancels. */

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { useServices } from '../../hooks/useServices';
@@ -24,6 +24,8 @@ interface ArtworkProps extends ArtworkSubject, PropsWithChildren {
   imageSize?: ImageSize;
   blurRadius?: number;
   style?: StyleProp<ViewStyle>;
+  /** A stable callback: false while an image loads, true once it or the fallback is displayed. */
+  onSettledChange?: (isSettled: boolean) => void;
 }
 
 const BORDER_RADII = { square: 0, rounded: RADIUS.control, circle: 999 };
@@ -39,6 +41,7 @@ export function Artwork({
   imageSize = 'list',
   blurRadius,
   style,
+  onSettledChange,
   children,
 }: ArtworkProps): ReactElement {
   const { baseUrl } = useServices().api;
@@ -54,6 +57,8 @@ export function Artwork({
     candidate => candidate && !failedUrls.includes(candidate),
   );
 
+  useLayoutEffect(() => onSettledChange?.(!url), [onSettledChange, url]);
+
   return (
     <Frame
       style={[{ width: width ?? '100%', aspectRatio, borderRadius: BORDER_RADII[shape] }, style]}
@@ -68,6 +73,7 @@ export function Artwork({
           cachePolicy="memory-disk"
           blurRadius={blurRadius}
           style={StyleSheet.absoluteFill}
+          onDisplay={() => onSettledChange?.(true)}
           onError={() => setFailures({ isOnline, urls: [...failedUrls, url] })}
         />
       ) : (

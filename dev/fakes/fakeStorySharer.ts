@@ -7,7 +7,7 @@ export function createFakeStorySharer(device: FakeDevice): StorySharer {
     device.setState({ sharedStories: [...device.getState().sharedStories, { destination }] });
   }
   return {
-    captureStory: toAsync(() => 'data:image/png;base64,'),
+    captureStory: toAsync(() => 'data:image/jpeg;base64,'),
     isInstagramAvailable: toAsync(() => device.getState().isInstagramInstalled),
     shareToInstagram: toAsync(() => recordStory('instagram')),
     openShareSheet: toAsync(() => recordStory('shareSheet')),

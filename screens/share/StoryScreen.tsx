@@ -1,0 +1,79 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { View } from 'react-native';
+import { FilledButton, TextButton } from '../../components/controls/buttons';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { StackHeader } from '../../components/layout/headers';
+import { showErrorToast } from '../../components/states/toasts';
+import type { Story } from '../../formatters/stories';
+import { useServices } from '../../hooks/useServices';
+import { Column, Screen } from '../../theme/primitives';
+import { StoryImage } from './story/StoryImage';
+import { StoryPreview } from './StoryPreview';
+
+/** Checked again on foreground, because Instagram can be installed or removed meanwhile. */
+function useIsInstagramAvailable(): boolean {
+  const { storySharer, onForeground } = useServices();
+  const [isAvailable, setIsAvailable] = useState(false);
+  useEffect(() => {
+    function updateAvailability(): void {
+      storySharer.isInstagramAvailable().then(setIsAvailable, () => setIsAvailable(false));
+    }
+    updateAvailability();
+    return onForeground(updateAvailability);
+  }, [onForeground, storySharer]);
+  return isAvailable;
+}
+
+/** Previews `story`, and shares it once it is laid out and its images are displayed. */
+export function StoryScreen({ story }: { story: Story }): ReactElement {
+  const { captureStory, shareToInstagram, openShareSheet } = useServices().storySharer;
+  const isInstagramAvailable = useIsInstagramAvailable();
+  const storyRef = useRef<View>(null);
+  const [isSettled, setIsSettled] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
+  const isBusy = !isSettled || isSharing;
+
+  async function shareStory(shareImage: (imageUri: string) => Promise<void>): Promise<void> {
+    if (!storyRef.current) {
+      return;
+    }
+    setIsSharing(true);
+    try {
+      await shareImage(await captureStory(storyRef.current));
+    } catch {
+      showErrorToast('Can’t share this story right now. Try again.');
+    } finally {
+      setIsSharing(false);
+    }
+  }
+
+  return (
+    <Screen>
+      <StackHeader title="Share" />
+      <StoryPreview>
+        <StoryImage ref={storyRef} story={story} onSettledChange={setIsSettled} />
+      </StoryPreview>
+      <BottomBar>
+        <Column $gap={4}>
+          <FilledButton
+            icon={isInstagramAvailable ? 'instagram' : 'export-variant'}
+            label={isInstagramAvailable ? 'Share to Instagram Stories' : 'Share image'}
+            isBusy={isBusy}
+            disabled={!isSettled}
+            onPress={() =>
+              void shareStory(isInstagramAvailable ? shareToInstagram : openShareSheet)
+            }
+          />
+          {isInstagramAvailable && (
+            <TextButton
+              icon="export-variant"
+              label="More ways to share"
+              disabled={isBusy}
+              onPress={() => void shareStory(openShareSheet)}
+            />
+          )}
+        </Column>
+      </BottomBar>
+    </Screen>
+  );
+}
