@@ -19,7 +19,7 @@ const STEP_FORMS: Record<StepName, ComponentType<StepProps>> = {
   passwordReset: PasswordResetForm,
 };
 
-const ACCOUNT_BENEFIT = 'Keep favorites, timetables and tickets on any phone.';
+const ACCOUNT_BENEFIT = 'Keep favorites and tickets on any phone.';
 
 function getHeading(
   stepName: StepName,
