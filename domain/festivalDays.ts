@@ -1,8 +1,7 @@
 import { addMinutes, subHours } from 'date-fns';
-import { range } from 'es-toolkit';
 import type { Festival, Performance } from '../services/api/types';
-import { addDaysToDate, countDaysBetween } from './dates';
 import { getTimePhase } from './performances';
+import { listDates } from './showLists';
 import { getDeviceOffsetMinutes, getZoneOffsetMinutes } from './utcOffsets';
 
 /** A festival day runs from this hour to the same hour of the next date, in the venue's zone. */
@@ -16,9 +15,8 @@ function getZonedDate(instant: string, timeZone: string, startHour: number): str
   return subHours(wallClock, startHour).toISOString().slice(0, 10);
 }
 
-export function getFestivalDates({ startDate, endDate }: FestivalDates): string[] {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  return range(dayCount).map(dayIndex => addDaysToDate(startDate, dayIndex));
+export function getFestivalDates(festival: FestivalDates): string[] {
+  return listDates(festival);
 }
 
 /** Returns the date of the festival day that contains `instant`. */
@@ -43,9 +41,12 @@ export function getOpeningDate(
 ): string {
   const currentDate = getFestivalDate(now, timeZone);
   const daysWithSets = days.filter(day => day.lineup.length > 0);
+  // A night's last set can run past 06:00.
+  const runningDays = days.filter(day =>
+    day.lineup.some(slot => getTimePhase(slot, now) === 'running'),
+  );
   const openingDay =
-    // A night's last set can run past 06:00.
-    daysWithSets.findLast(day => day.lineup.some(slot => getTimePhase(slot, now) === 'running')) ??
+    runningDays.at(-1) ??
     daysWithSets.find(day => (day.festivalDate ?? '') >= currentDate) ??
     daysWithSets[0];
   const isFestivalRunning = getFestivalDates(festival).includes(currentDate);

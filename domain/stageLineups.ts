@@ -68,7 +68,7 @@ export function getLineupIndex(lineups: StageLineup[], stage: string | undefined
   return lineup ? lineups.indexOf(lineup) : 0;
 }
 
-/** Returns the next date after `date` with sets, on `stage` if given; else the last one before. */
+/** Returns the next date after `date` with sets, on `stage` if given; else an earlier one. */
 export function findOtherDateWithSets(
   days: Performance[],
   date: string,
@@ -77,7 +77,7 @@ export function findOtherDateWithSets(
   const dates = days
     .filter(day => day.lineup.some(slot => stage === undefined || getSlotStage(slot) === stage))
     .flatMap(day => day.festivalDate ?? []);
-  return dates.find(otherDate => otherDate > date) ?? dates.findLast(otherDate => otherDate < date);
+  return dates.find(otherDate => otherDate > date) ?? dates.find(otherDate => otherDate < date);
 }
 
 export function buildSearchableSets(

@@ -1,6 +1,7 @@
+import type { TimeRange } from '../domain/performances';
 import { UNASSIGNED_STAGE } from '../domain/stageLineups';
 import type { Festival } from '../services/api/types';
-import { formatMinutes } from './dates';
+import { formatMinutes, formatTime } from './dates';
 
 export interface PickOverlap {
   artistName: string;
@@ -12,6 +13,11 @@ export function formatStageName(stage: string, festival: Festival): string {
     return stage;
   }
   return festival.stages.length > 0 ? 'Stage TBA' : 'Lineup';
+}
+
+/** `19:00–19:40`, or `7:00–7:40 PM` */
+export function formatCompactTimeRange({ startAt, endAt }: TimeRange): string {
+  return `${formatTime(startAt).replace(/\D+$/, '')}–${formatTime(endAt)}`;
 }
 
 /** `Overlaps A and B` for a pick; else `Would overlap A by 10 min`. Null without overlaps. */

@@ -38,6 +38,7 @@ export function SelectionScroller({
       horizontal
       role={role}
       showsHorizontalScrollIndicator={false}
+      onLayout={() => scrollToItem(scrollViewRef.current, layoutsRef.current[selectedIndex])}
       style={styles.row}
       contentContainerStyle={{ gap, paddingHorizontal: SCREEN_MARGIN }}
     >

@@ -30,11 +30,10 @@ festivalTest('Festival', async ({ page, backend, phone, festival, captureScreen 
   await expect(phone.getButton(/^My timetable · /)).toBeVisible();
   await captureScreen('festival');
 
-  await phone.scrollBy(150);
-  await page.waitForTimeout(300);
   await page.getByRole('tab', { name: 'Boathouse' }).click();
   await phone.setDeviceState({ isOnline: false });
-  await captureScreen('festival-collapsed-offline');
+  await phone.scrollBy(-1000);
+  await captureScreen('festival-offline');
 
   await phone.getButton(FINDER).click();
   await captureScreen('festival-finder');

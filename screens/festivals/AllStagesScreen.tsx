@@ -50,6 +50,7 @@ function AllStages({
         />
       </StackHeader>
       <DayBar day={day} onDateChange={selectDate} />
+      <OfflineBanner />
       {grid ? (
         <TimeGrid
           key={date}
@@ -59,7 +60,6 @@ function AllStages({
         />
       ) : (
         <ScrollView>
-          <OfflineBanner />
           <NoSetsState day={day} onDateChange={selectDate} />
         </ScrollView>
       )}

@@ -53,7 +53,13 @@ export const FestivalHero = memo(function FestivalHero({
 
   return (
     <View style={[styles.container, { height }]}>
-      <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.untouchable,
+          { backgroundColor: colors.background },
+        ]}
+      >
         <HeroArtwork id={id} name={name} imageUrl={posterUrl} height={height - MIN_TARGET_SIZE} />
       </View>
       <View style={[styles.title, styles.untouchable]}>

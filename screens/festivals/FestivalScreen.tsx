@@ -71,6 +71,7 @@ function FestivalDetail({
             <Fill>
               <StageTabs day={day} selectedIndex={lineupIndex} onStageChange={selectStage} />
             </Fill>
+            <TabSeparator />
             <FinderButton
               day={day}
               onSelect={({ slotId, ...params }) => {
@@ -119,6 +120,12 @@ const PinnedControls = styled.View`
 
 const TabRow = styled(Row)`
   padding-right: 14px;
+`;
+
+const TabSeparator = styled(Divider)`
+  width: 1px;
+  height: 24px;
+  margin-right: 4px;
 `;
 
 const styles = StyleSheet.create({

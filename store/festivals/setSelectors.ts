@@ -34,14 +34,19 @@ function selectPickOverlaps(state: RootState, slot: LineupSlot): PickOverlap[] {
 
 export function selectSetState(state: RootState, slot: LineupSlot, isCancelled: boolean): SetState {
   const isPicked = selectIsPicked(state, slot.id);
+  const phase = isCancelled ? 'cancelled' : getTimePhase(slot, selectNow(state));
+  const isOverlapRelevant = !isCancelled && (isPicked || phase !== 'ended');
   return {
     artistName: selectArtistName(state, slot),
     genre: selectArtistsById(state)[slot.artistId]?.genre ?? '',
-    phase: isCancelled ? 'cancelled' : getTimePhase(slot, selectNow(state)),
+    phase,
     isFavorite: selectIsFavorite(state, slot.artistId),
     isPicked,
     canTogglePick: isPicked || (!isCancelled && slot.id in selectSlotsById(state)),
-    overlapText: isCancelled ? null : formatPickOverlaps(selectPickOverlaps(state, slot), isPicked),
+    overlapText: formatPickOverlaps(
+      isOverlapRelevant ? selectPickOverlaps(state, slot) : [],
+      isPicked,
+    ),
   };
 }
 

@@ -1,3 +1,4 @@
+import { isAfterMidnight } from '../../../domain/festivalDays';
 import { normalizeSearchText } from '../../../domain/normalizeSearchText';
 import { getSlotStage, type SearchableSet, type StageLineup } from '../../../domain/stageLineups';
 import { formatTimeRange, formatWeekdayDay } from '../../../formatters/dates';
@@ -40,7 +41,7 @@ function buildSetResult({ slot, date, artistName }: SearchableSet, day: Festival
   return {
     title: artistName,
     detail: joinDetails(
-      formatWeekdayDay(date),
+      formatWeekdayDay(date) + (isAfterMidnight(slot.startAt, date, day.timeZone) ? ' night' : ''),
       formatTimeRange(slot),
       formatStageName(stage, day.festival),
     ),

@@ -30,7 +30,10 @@ export function StageHeaders({
   const scale = getGridScale(useWindowDimensions().fontScale);
   const textHeight = LINE_COUNT * TEXT_VARIANTS.captionStrong.lineHeight * scale;
   const height = textHeight + UNDERLINE_GAP + UNDERLINE_HEIGHT;
-  const translateX = useMemo(() => Animated.multiply(scrollX, -1), [scrollX]);
+  const translateX = useMemo(
+    () => scrollX.interpolate({ inputRange: [0, 1], outputRange: [0, -1] }),
+    [scrollX],
+  );
 
   return (
     <Viewport>

@@ -1,22 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import {
-  Animated,
-  ScrollView,
-  View,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { Animated, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { BottomSpacer } from '../../../components/layout/BottomBar';
 import { SyncRefreshControl } from '../../../components/lists/SyncRefreshControl';
-import { OfflineBanner } from '../../../components/states/OfflineBanner';
 import { findInRange, type StageGrid } from '../../../domain/stageGrid';
 import { AppText } from '../../../theme/AppText';
 import { Fill, Inset } from '../../../theme/primitives';
 import type { FinderTarget } from '../finder/finderRows';
 import type { FestivalDay } from '../useFestivalDay';
-import { HOUR_COLUMN_WIDTH } from './gridMetrics';
+import { GRID_MARGIN, HOUR_COLUMN_WIDTH } from './gridMetrics';
 import { SetBlock } from './SetBlock';
 import { StageHeaders } from './StageHeaders';
 import { HourRows, NowLine, PickedTimes } from './timeAxis';
@@ -36,6 +29,7 @@ export function TimeGrid({ day, grid, target }: TimeGridProps): ReactElement {
   const { width } = useSafeAreaFrame();
   const { verticalRef, horizontalRef, onContentSizeChange } = useGridScroll(grid, target);
   const [scrollX] = useState(() => new Animated.Value(0));
+  const [scrollY] = useState(() => new Animated.Value(0));
   const [stepIndex, setStepIndex] = useState(0);
   const mountedRange = {
     left: (stepIndex - 1) * RANGE_STEP_WIDTH,
@@ -52,6 +46,13 @@ export function TimeGrid({ day, grid, target }: TimeGridProps): ReactElement {
       }),
     [scrollX],
   );
+  const onVerticalScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
+        useNativeDriver: true,
+      }),
+    [scrollY],
+  );
 
   return (
     <Fill>
@@ -61,12 +62,13 @@ export function TimeGrid({ day, grid, target }: TimeGridProps): ReactElement {
         width={grid.width}
         scrollX={scrollX}
       />
-      <ScrollView
+      <Animated.ScrollView
         ref={verticalRef}
         refreshControl={<SyncRefreshControl />}
+        scrollEventThrottle={16}
+        onScroll={onVerticalScroll}
         onContentSizeChange={onContentSizeChange}
       >
-        <OfflineBanner />
         <Body>
           <HourRows grid={grid} />
           <PickedTimes grid={grid} performanceId={day.performance?.id} />
@@ -88,6 +90,7 @@ export function TimeGrid({ day, grid, target }: TimeGridProps): ReactElement {
                     stageIndex={lineup.stageIndex}
                     isCancelled={day.isCancelled}
                     isHighlighted={block.slot.id === target?.slotId}
+                    scrollY={scrollY}
                   />
                 )),
               )}
@@ -101,11 +104,11 @@ export function TimeGrid({ day, grid, target }: TimeGridProps): ReactElement {
           </AppText>
         </Inset>
         <BottomSpacer />
-      </ScrollView>
+      </Animated.ScrollView>
     </Fill>
   );
 }
 
 const Body = styled.View`
-  margin: 16px 0;
+  margin: ${GRID_MARGIN}px 0;
 `;

@@ -3,7 +3,10 @@ import type { GridMetrics } from '../../../domain/stageGrid';
 import { MIN_TARGET_SIZE } from '../../../theme/metrics';
 
 export const BLOCK_GAP = { horizontal: 4, vertical: 2 };
-/** Fits "10:30 PM" in the badge font, which does not scale in this column. */
+export const BLOCK_PADDING = 4;
+/** Above the first hour and below the last. */
+export const GRID_MARGIN = 16;
+/** Fits "10:30 PM" in the badge font. */
 export const HOUR_COLUMN_WIDTH = 68;
 
 const UNSCALED_METRICS: GridMetrics = {

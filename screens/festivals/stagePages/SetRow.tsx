@@ -1,10 +1,11 @@
+import { differenceInMinutes } from 'date-fns';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Badge } from '../../../components/controls/Badge';
 import { Icon } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
-import { formatTime } from '../../../formatters/dates';
+import { formatMinutes, formatTime } from '../../../formatters/dates';
 import { joinDetails } from '../../../formatters/text';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -12,7 +13,7 @@ import type { LineupSlot } from '../../../services/api/types';
 import type { SetState } from '../../../store/festivals/setSelectors';
 import { togglePick } from '../../../store/member/memberThunks';
 import { AppText } from '../../../theme/AppText';
-import { MIN_TARGET_SIZE, RADIUS, SCREEN_MARGIN } from '../../../theme/metrics';
+import { MIN_TARGET_SIZE, RADIUS } from '../../../theme/metrics';
 import { Fill, Inset, Row, WrappingRow } from '../../../theme/primitives';
 import { getStageColor } from '../../../theme/themes';
 import { describeSet, formatPickLabel, PHASE_LABELS } from '../describeSet';
@@ -40,9 +41,11 @@ function SetTimes({ slot, isOver }: { slot: LineupSlot; isOver: boolean }): Reac
   );
 }
 
-function SetMarks({ genre, phase, isPicked, overlapText }: SetState): ReactElement {
-  // The overlap replaces the genre, so that a pick rarely changes the height of a row.
-  const details = joinDetails(phase !== 'running' && PHASE_LABELS[phase], !overlapText && genre);
+function SetMarks({ slot, set }: { slot: LineupSlot; set: SetState }): ReactElement {
+  const { genre, phase, isPicked, overlapText } = set;
+  const summary = genre || formatMinutes(differenceInMinutes(slot.endAt, slot.startAt));
+  // The overlap replaces the summary, so that a pick rarely changes the height of a row.
+  const details = joinDetails(phase !== 'running' && PHASE_LABELS[phase], !overlapText && summary);
   return (
     <Marks $gap={8}>
       {phase === 'running' && <Badge label={PHASE_LABELS.running} tone="accent" />}
@@ -107,7 +110,7 @@ export const SetRow = memo(function SetRow({
               </AppText>
               {set.isFavorite && <Icon name="star" size={16} color="accent" />}
             </Row>
-            <SetMarks {...set} />
+            <SetMarks slot={slot} set={set} />
           </Fill>
         </ArtistLink>
         {set.canTogglePick && (

@@ -52,10 +52,7 @@ export const StagePage = memo(function StagePage({
     const index = foundSlot ? rows.indexOf(foundSlot) : getCurrentRowIndex(rows, now);
     return hero.isCollapsed || index >= ROW_COUNT_BELOW_HERO ? index : undefined;
   });
-  const listProps = useHeroListProps<StageRow>(hero, {
-    isActive,
-    isInitiallyScrolled: initialScrollIndex !== undefined,
-  });
+  const listProps = useHeroListProps<StageRow>(hero, isActive);
 
   function renderRow({ item: row }: { item: StageRow }): ReactElement {
     if (row === 'emptyState') {

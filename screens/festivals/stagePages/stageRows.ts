@@ -7,8 +7,8 @@ export function buildStageRows(slots: LineupSlot[], date: string, timeZone: stri
   if (slots.length === 0) {
     return ['emptyState'];
   }
-  const lateIndex = slots.findLastIndex(slot => !isAfterMidnight(slot.startAt, date, timeZone)) + 1;
-  return lateIndex === slots.length
+  const lateIndex = slots.findIndex(slot => isAfterMidnight(slot.startAt, date, timeZone));
+  return lateIndex === -1
     ? slots
     : [...slots.slice(0, lateIndex), 'midnightHeading', ...slots.slice(lateIndex)];
 }

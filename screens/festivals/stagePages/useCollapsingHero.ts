@@ -35,56 +35,49 @@ export function useCollapsingHero(collapsibleHeight: number): CollapsingHero {
   );
 }
 
-interface HeroListOptions {
-  isActive: boolean;
-  /** Whether the list's initial scroll position is past the hero. */
-  isInitiallyScrolled: boolean;
-}
-
 interface HeroListProps<Row> {
   ref: RefObject<FlashListRef<Row> | null>;
-  onScroll: (event: ScrollEvent) => void;
+  onLoad: () => void;
+  onScroll: ((event: ScrollEvent) => void) | undefined;
 }
 
 /** Returns the props of a list under `hero`. The active list moves the hero; the others follow it. */
-export function useHeroListProps<Row>(
-  { collapsibleHeight, scrollY, isCollapsed, setIsCollapsed }: CollapsingHero,
-  { isActive, isInitiallyScrolled }: HeroListOptions,
-): HeroListProps<Row> {
+export function useHeroListProps<Row>(hero: CollapsingHero, isActive: boolean): HeroListProps<Row> {
+  const { collapsibleHeight, scrollY, isCollapsed, setIsCollapsed } = hero;
   const listRef = useRef<FlashListRef<Row>>(null);
-  const offsetRef = useRef(isInitiallyScrolled ? collapsibleHeight : 0);
+  const [isLoaded, setIsLoaded] = useState(false);
   const duration = useMotionDuration();
   const collapseThreshold = collapsibleHeight / 2;
 
   useEffect(() => {
-    if (isActive) {
-      const toValue = Math.min(offsetRef.current, collapsibleHeight);
+    if (isLoaded && isActive && listRef.current) {
+      const toValue = Math.min(listRef.current.getAbsoluteLastScrollOffset(), collapsibleHeight);
       Animated.timing(scrollY, { toValue, duration, useNativeDriver: true }).start();
       setIsCollapsed(toValue > collapseThreshold);
     }
-  }, [collapseThreshold, collapsibleHeight, duration, isActive, scrollY, setIsCollapsed]);
+  }, [collapseThreshold, collapsibleHeight, duration, isActive, isLoaded, scrollY, setIsCollapsed]);
 
   useEffect(() => {
-    if (!isActive && offsetRef.current <= collapsibleHeight) {
-      const offset = isCollapsed ? collapsibleHeight : 0;
-      listRef.current?.scrollToOffset({ offset, animated: false });
+    const list = isLoaded && !isActive ? listRef.current : null;
+    // A list that has scrolled past the hero keeps its position.
+    if (list && Math.floor(list.getAbsoluteLastScrollOffset()) <= collapsibleHeight) {
+      list.scrollToOffset({ offset: isCollapsed ? collapsibleHeight : 0, animated: false });
     }
-  }, [collapsibleHeight, isActive, isCollapsed]);
+  }, [collapsibleHeight, isActive, isCollapsed, isLoaded]);
 
-  const onScroll = useMemo(() => {
-    const listener = ({ nativeEvent: { contentOffset } }: ScrollEvent): void => {
-      offsetRef.current = contentOffset.y;
-      if (isActive) {
-        setIsCollapsed(contentOffset.y > collapseThreshold);
-      }
-    };
-    return isActive
-      ? Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
-          useNativeDriver: true,
-          listener,
-        })
-      : listener;
-  }, [collapseThreshold, isActive, scrollY, setIsCollapsed]);
+  const onScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
+        useNativeDriver: true,
+        listener: ({ nativeEvent }: ScrollEvent) =>
+          setIsCollapsed(nativeEvent.contentOffset.y > collapseThreshold),
+      }),
+    [collapseThreshold, scrollY, setIsCollapsed],
+  );
 
-  return { ref: listRef, onScroll };
+  return {
+    ref: listRef,
+    onLoad: () => setIsLoaded(true),
+    onScroll: isActive ? onScroll : undefined,
+  };
 }
