@@ -1,11 +1,12 @@
 import { chunk, compact, memoize, range, uniq } from 'es-toolkit';
+import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import { formatShortMonth, formatTime, formatWeekday } from '../../formatters/dates';
 import { formatEventDates } from '../../formatters/shows';
 import { formatCount, joinDetails } from '../../formatters/text';
 import type { Festival, Performance } from '../../services/api/types';
 import { addDaysToDate, countDaysBetween, getLocalDate } from '../dates';
 import { DEEP_LINK_PREFIX } from '../deepLinks';
-import { filterShowsOnDate, takeShowsAcrossDays } from '../showLists';
+import { getStartBounds, takeShowsAcrossDays } from '../showLists';
 import type { WidgetRow } from './snapshotFormat';
 import { addEmptyMessage, type WidgetSchedule, type WidgetSources } from './widgetSchedule';
 
@@ -18,9 +19,14 @@ const MAX_CHANGES_PER_DAY = 12;
 type ShowLookup = (date: string) => Performance[];
 
 export function createShowLookup({ shows }: WidgetSources): ShowLookup {
-  return memoize((date: string) =>
-    filterShowsOnDate(shows, date).filter(show => show.status !== 'cancelled'),
-  );
+  const findStartIndex = (startAt: string): number =>
+    sortedIndexBy<{ startAt: string }>(shows, { startAt }, show => show.startAt);
+  return memoize((date: string) => {
+    const { minStartAt, maxStartAt } = getStartBounds({ startDate: date, endDate: date });
+    return shows
+      .slice(findStartIndex(minStartAt), findStartIndex(maxStartAt))
+      .filter(show => show.status !== 'cancelled');
+  });
 }
 
 function formatHeading(period: string, showCount: number): string {
