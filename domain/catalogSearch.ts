@@ -7,7 +7,8 @@ import { normalizeSearchText } from './normalizeSearchText';
 
 export const MAX_RESULTS_PER_GROUP = 30;
 
-const RANKS = { exact: 0, prefix: 1, wordPrefix: 2, substring: 3, none: 4 };
+const RANKS = { exact: 0, prefix: 1, wordPrefix: 2, substring: 3 };
+const NO_MATCH = 4;
 
 export type SearchResults = ApiSchemas['SearchResults'];
 
@@ -16,16 +17,14 @@ interface IndexEntry<Entity> {
   searchText: string;
 }
 
-interface Match<Entity> {
-  entity: Entity;
-  rank: number;
-}
-
-/** Performances are sorted by start time; artists and venues by `searchText`. */
 export interface SearchIndex {
+  /** Sorted by start time. */
   performances: IndexEntry<Performance>[];
+  /** Sorted by `searchText`, as `venues` is. */
   artists: IndexEntry<ArtistSummary>[];
   venues: IndexEntry<Venue>[];
+  /** For the id of each artist and venue, the indexes of its shows in `performances`. */
+  performanceIndexesById: Record<string, number[] | undefined>;
 }
 
 function indexNames<Entity extends ArtistSummary | Venue>(
@@ -41,81 +40,70 @@ function indexNames<Entity extends ArtistSummary | Venue>(
 }
 
 function indexTitles(performances: Performance[]): IndexEntry<Performance>[] {
-  return orderBy(performances, ['startAt', 'id'], ['asc']).map(entity => ({
-    entity,
-    searchText: normalizeSearchText(entity.title),
-  }));
+  return performances
+    .map(entity => ({ entity, searchText: normalizeSearchText(entity.title) }))
+    .sort(
+      ({ entity: first }, { entity: second }) =>
+        compareStrings(first.startAt, second.startAt) || compareStrings(first.id, second.id),
+    );
 }
 
-export function buildSearchIndex({ performances, artists, venues }: SearchResults): SearchIndex {
+export function buildSearchIndex(catalog: SearchResults): SearchIndex {
+  const performances = indexTitles(catalog.performances);
+  const performanceIndexesById: SearchIndex['performanceIndexesById'] = {};
+  performances.forEach(({ entity: { venueId, lineup } }, performanceIndex) => {
+    for (const id of [venueId, ...lineup.map(slot => slot.artistId)]) {
+      (performanceIndexesById[id] ??= []).push(performanceIndex);
+    }
+  });
   return {
-    performances: indexTitles(performances),
-    artists: indexNames(artists),
-    venues: indexNames(venues),
+    performances,
+    artists: indexNames(catalog.artists),
+    venues: indexNames(catalog.venues),
+    performanceIndexesById,
   };
 }
 
-function getTextRank(searchText: string, normalizedQuery: string): number {
-  const matchIndex = searchText.indexOf(normalizedQuery);
-  if (matchIndex === -1) {
-    return RANKS.none;
-  }
-  if (matchIndex === 0) {
-    return searchText === normalizedQuery ? RANKS.exact : RANKS.prefix;
-  }
-  return searchText.includes(` ${normalizedQuery}`) ? RANKS.wordPrefix : RANKS.substring;
-}
-
-function findMatches<Entity>(
-  entries: IndexEntry<Entity>[],
-  getRank: (entry: IndexEntry<Entity>) => number,
-): Match<Entity>[] {
-  const matches: Match<Entity>[] = [];
-  for (const entry of entries) {
-    const rank = getRank(entry);
-    if (rank !== RANKS.none) {
-      matches.push({ entity: entry.entity, rank });
+/** Returns the rank of each of `entries`. */
+function rankEntries(entries: IndexEntry<unknown>[], normalizedQuery: string): number[] {
+  const wordPrefix = ` ${normalizedQuery}`;
+  return entries.map(({ searchText }) => {
+    const matchIndex = searchText.indexOf(normalizedQuery);
+    if (matchIndex === -1) {
+      return NO_MATCH;
     }
-  }
-  return matches;
-}
-
-/** Matches of equal rank keep their order. */
-function takeBestMatches<Entity>(matches: Match<Entity>[]): Match<Entity>[] {
-  return Object.values(RANKS)
-    .flatMap(rank => matches.filter(match => match.rank === rank).slice(0, MAX_RESULTS_PER_GROUP))
-    .slice(0, MAX_RESULTS_PER_GROUP);
-}
-
-function matchNames<Entity>(
-  entries: IndexEntry<Entity>[],
-  normalizedQuery: string,
-): Match<Entity>[] {
-  return takeBestMatches(
-    findMatches(entries, entry => getTextRank(entry.searchText, normalizedQuery)),
-  );
-}
-
-/** Ranks a performance by the best of its title and of its artists and venue in `nameMatches`. */
-function matchPerformances(
-  entries: IndexEntry<Performance>[],
-  normalizedQuery: string,
-  nameMatches: Match<{ id: string }>[],
-  now: string,
-): Match<Performance>[] {
-  const ranksById = new Map(nameMatches.map(match => [match.entity.id, match.rank]));
-  const matches = findMatches(entries, ({ entity, searchText }) => {
-    const venueRank = ranksById.get(entity.venueId) ?? RANKS.none;
-    let rank = Math.min(getTextRank(searchText, normalizedQuery), venueRank);
-    for (const slot of entity.lineup) {
-      rank = Math.min(rank, ranksById.get(slot.artistId) ?? RANKS.none);
+    if (matchIndex === 0) {
+      return searchText.length === normalizedQuery.length ? RANKS.exact : RANKS.prefix;
     }
-    return rank;
+    return searchText.includes(wordPrefix) ? RANKS.wordPrefix : RANKS.substring;
   });
-  const [upcomingMatches, pastMatches] = partition(matches, match => match.entity.endAt > now);
-  return takeBestMatches(
-    upcomingMatches.concat(orderBy(pastMatches, [match => match.entity.startAt], ['desc'])),
-  );
+}
+
+/** Returns the `entries` with the lowest `ranks`. `sortTies` orders the entries of one rank. */
+function takeBestEntries<Entry>(
+  entries: Entry[],
+  ranks: number[],
+  sortTies = (ties: Entry[]): Entry[] => ties,
+): Entry[] {
+  const bestEntries: Entry[] = [];
+  for (const rank of Object.values(RANKS)) {
+    const remainingCount = MAX_RESULTS_PER_GROUP - bestEntries.length;
+    if (remainingCount > 0 && ranks.includes(rank)) {
+      const ties = entries.filter((_entry, index) => ranks[index] === rank);
+      bestEntries.push(...sortTies(ties).slice(0, remainingCount));
+    }
+  }
+  return bestEntries;
+}
+
+/** Returns the shows that have not ended, soonest first, then the most recent of the others. */
+function sortUpcomingFirst(
+  entries: IndexEntry<Performance>[],
+  now: string,
+): IndexEntry<Performance>[] {
+  const [upcomingEntries, pastEntries] = partition(entries, entry => entry.entity.endAt > now);
+  const latestEntries = pastEntries.slice(-MAX_RESULTS_PER_GROUP);
+  return upcomingEntries.concat(orderBy(latestEntries, [entry => entry.entity.startAt], ['desc']));
 }
 
 /** Returns the entities that contain `query`: best match first, then upcoming before past. */
@@ -124,19 +112,29 @@ export function searchCatalog(index: SearchIndex, query: string, now: string): S
   if (!normalizedQuery) {
     return { performances: [], artists: [], venues: [] };
   }
-  const artistMatches = matchNames(index.artists, normalizedQuery);
-  const venueMatches = matchNames(index.venues, normalizedQuery);
-  const nameMatches = [...artistMatches, ...venueMatches];
-  const performanceMatches = matchPerformances(
-    index.performances,
-    normalizedQuery,
-    nameMatches,
-    now,
+  const artists = takeBestEntries(index.artists, rankEntries(index.artists, normalizedQuery));
+  const venues = takeBestEntries(index.venues, rankEntries(index.venues, normalizedQuery));
+
+  // A show takes the best rank among its title, its artists and its venue.
+  const performanceRanks = rankEntries(index.performances, normalizedQuery);
+  const nameEntries = [...artists, ...venues];
+  const nameRanks = rankEntries(nameEntries, normalizedQuery);
+  nameEntries.forEach(({ entity }, nameIndex) => {
+    for (const performanceIndex of index.performanceIndexesById[entity.id] ?? []) {
+      performanceRanks[performanceIndex] = Math.min(
+        performanceRanks[performanceIndex] ?? NO_MATCH,
+        nameRanks[nameIndex] ?? NO_MATCH,
+      );
+    }
+  });
+  const performances = takeBestEntries(index.performances, performanceRanks, ties =>
+    sortUpcomingFirst(ties, now),
   );
+
   return {
-    performances: performanceMatches.map(match => match.entity),
-    artists: artistMatches.map(match => match.entity),
-    venues: venueMatches.map(match => match.entity),
+    performances: performances.map(entry => entry.entity),
+    artists: artists.map(entry => entry.entity),
+    venues: venues.map(entry => entry.entity),
   };
 }
 

@@ -6,6 +6,8 @@ export type NavigationSource = 'link' | 'topFrame' | 'subframe' | 'newWindow';
 
 export type NavigationDecision =
   | { action: 'load'; url: string }
+  /** Cancels the request and loads `url` instead. */
+  | { action: 'redirect'; url: string }
   /** `fallbackUrl` is an https page to load when no app handles `url`. */
   | { action: 'openExternally'; url: string; fallbackUrl?: string }
   | { action: 'block' };
@@ -41,16 +43,13 @@ function decideIntentNavigation({ href }: URL): NavigationDecision {
   const extras = new URLSearchParams(extrasText.replaceAll(';', '&'));
   const scheme = extras.get('scheme');
   const appUrl = parseUrl(scheme ? `${scheme}:${target}` : target);
-  const fallback = decideNavigation(extras.get('S.browser_fallback_url') ?? '', 'link');
+  const fallback = parseUrl(extras.get('S.browser_fallback_url') ?? '');
+  const fallbackUrl = fallback?.protocol === 'https:' ? fallback.href : undefined;
 
-  if (!appUrl || NON_APP_PROTOCOLS.includes(appUrl.protocol)) {
-    return fallback;
+  if (appUrl && !NON_APP_PROTOCOLS.includes(appUrl.protocol)) {
+    return { action: 'openExternally', url: appUrl.href, fallbackUrl };
   }
-  return {
-    action: 'openExternally',
-    url: appUrl.href,
-    fallbackUrl: fallback.action === 'load' ? fallback.url : undefined,
-  };
+  return fallbackUrl ? { action: 'redirect', url: fallbackUrl } : BLOCK;
 }
 
 /** Decides whether `urlText` loads in the in-app browser, opens in another app or is blocked. */

@@ -31,5 +31,5 @@ export function ProfileHero({
 }
 
 const Heading = styled(Inset)`
-  margin: -36px 0 8px;
+  margin: -36px 0 12px;
 `;

@@ -9,14 +9,17 @@ import { selectToday } from '../../store/deviceSlice';
 import { AppText } from '../../theme/AppText';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { Fill } from '../../theme/primitives';
+import { Artwork, type ArtworkSubject } from '../artwork/Artwork';
 import { Icon } from '../controls/Icon';
 import { DividedRow } from '../lists/DividedRow';
 
 /** A story's date, headline and summary. It includes the screen's side margins. */
 export const NewsRow = memo(function NewsRow({
   newsItem,
+  artwork,
 }: {
   newsItem: NewsSummary;
+  artwork?: ArtworkSubject;
 }): ReactElement {
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
@@ -35,7 +38,11 @@ export const NewsRow = memo(function NewsRow({
           </AppText>
         ) : null}
       </Fill>
-      <Icon name="chevron-right" color="textSecondary" />
+      {artwork ? (
+        <Artwork {...artwork} width={68} />
+      ) : (
+        <Icon name="chevron-right" color="textSecondary" />
+      )}
     </Target>
   );
 });

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import styled, { ThemeProvider } from 'styled-components/native';
-import { FallbackTile } from '../../components/artwork/FallbackTile';
+import { Artwork } from '../../components/artwork/Artwork';
 import { OutlineButton } from '../../components/controls/buttons';
-import { Icon } from '../../components/controls/Icon';
 import { AppText } from '../../theme/AppText';
-import { RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
+import { SCREEN_MARGIN } from '../../theme/metrics';
 import { Column } from '../../theme/primitives';
 import { lightTheme } from '../../theme/themes';
 
@@ -24,10 +23,7 @@ export function FakeWebPage({
   return (
     <ThemeProvider theme={lightTheme}>
       <Page contentContainerStyle={{ gap: 16, padding: SCREEN_MARGIN }}>
-        <Banner>
-          <FallbackTile id={url} name={null} />
-          <Icon name="web" size={64} color="onScrim" />
-        </Banner>
+        <Artwork id={url} name="" imageUrl={null} aspectRatio={16 / 9} />
         <Column $gap={4}>
           <AppText variant="heading">Stand-in page</AppText>
           <AppText color="textSecondary">A phone would load this address:</AppText>
@@ -43,12 +39,4 @@ export function FakeWebPage({
 
 const Page = styled.ScrollView`
   background-color: ${({ theme }) => theme.colors.surface};
-`;
-
-const Banner = styled.View`
-  height: 180px;
-  align-items: center;
-  justify-content: center;
-  overflow: hidden;
-  border-radius: ${RADIUS.card}px;
 `;

@@ -31,8 +31,13 @@ test('Artist', async ({ phone, findEntity, captureScreen }) => {
   await phone.getByText('More', { exact: true }).click();
   await phone.setDeviceState({ isOnline: false });
   await captureScreen('artist-full-bio-offline');
+});
 
+test('Artist with past shows', async ({ phone, findEntity, captureScreen }) => {
+  await phone.launchApp(`artists/${(await findEntity('artists', 'Cold Porch')).id}`);
+  await expect(phone.getByText('Albums', { exact: true })).toBeVisible();
   await phone.scrollBy(2000);
+  await expect(phone.getByText('Past shows')).toBeVisible();
   await captureScreen('artist-scrolled');
 });
 
@@ -163,11 +168,17 @@ test('News', async ({ phone, captureScreen }) => {
 
   await phone.scrollBy(2000);
   await captureScreen('news-story-scrolled');
+});
 
-  await phone.getButton('Back').click();
-  await phone.setDeviceState({ isOnline: false });
-  await phone.getByText('Paper Harbor on making an album at sea').click();
-  await captureScreen('news-story-offline');
+test('News before the body loads', async ({ page, backend, phone, findEntity, captureScreen }) => {
+  const { id, title } = await findEntity('news', 'The Annex needs a roof');
+  await stallRequests(page, backend, /^\/news/);
+  await phone.launchApp(`news/${id}`);
+  await expect(phone.getByText(title)).toBeVisible();
+  await captureScreen('news-story-loading');
+
+  await expect(phone.getByText('Can’t load the full story')).toBeVisible();
+  await captureScreen('news-story-error');
 });
 
 test('News with no items', async ({ page, backend, phone, captureScreen }) => {

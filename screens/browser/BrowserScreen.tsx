@@ -70,7 +70,7 @@ export function BrowserScreen({ route }: ScreenProps<'Browser'>): ReactElement {
       return <InAppBrowser key={decision.url} url={decision.url} />;
     case 'openExternally':
       return <SystemBrowserRedirect url={decision.url} />;
-    case 'block':
+    default:
       return <BlockedLink />;
   }
 }

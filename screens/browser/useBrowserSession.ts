@@ -72,6 +72,8 @@ export function useBrowserSession(url: string): BrowserSession {
         const decision = decideNavigation(requestUrl, source);
         if (decision.action === 'openExternally') {
           openInOtherApp(decision.url, decision.fallbackUrl);
+        } else if (decision.action === 'redirect') {
+          webViewRef.current?.loadUrl(decision.url);
         }
         return decision.action === 'load';
       },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
+import { Artwork } from '../../components/artwork/Artwork';
 import { BottomSpacer } from '../../components/layout/BottomBar';
 import { StackHeader } from '../../components/layout/headers';
 import { SectionHeader } from '../../components/lists/SectionHeader';
@@ -9,8 +10,7 @@ import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { UnloadedScreen } from '../../components/states/UnloadedScreen';
 import { getLocalDate } from '../../domain/dates';
 import { formatFullDate } from '../../formatters/dates';
-import { toLoadable, type Loadable } from '../../hooks/useEntities';
-import { useAppSelector } from '../../hooks/useStore';
+import { toLoadable, useStoredEntity, type Loadable } from '../../hooks/useEntities';
 import type { ScreenProps } from '../../navigation/routeParams';
 import type { NewsItem, NewsSummary } from '../../services/api/types';
 import { catalogApi } from '../../store/api/catalogApi';
@@ -18,6 +18,7 @@ import { selectNewsById } from '../../store/catalog/catalogSelectors';
 import { AppText } from '../../theme/AppText';
 import { getTitleVariant } from '../../theme/metrics';
 import { Divider, Inset, Screen } from '../../theme/primitives';
+import { getStoryArtwork, selectListedNewsById } from './listedNews';
 import { ParagraphsSkeleton } from './ParagraphsSkeleton';
 import { RelatedEntityRow } from './RelatedEntityRow';
 
@@ -31,9 +32,11 @@ function StoryBody({ loadable }: { loadable: Loadable<NewsItem> }): ReactElement
     return <LoadErrorState subject="the full story" onRetry={loadable.retry} />;
   }
   const { body, related } = loadable.entity;
+  const artwork = getStoryArtwork(loadable.entity);
   return (
     <>
       <Inset $gap={16}>
+        {artwork ? <Artwork {...artwork} aspectRatio={16 / 9} imageSize="detail" /> : <Divider />}
         {body.split(/\n\s*\n/).map((paragraph, index) => (
           <Paragraph key={index} selectable>
             {paragraph}
@@ -51,10 +54,9 @@ function StoryBody({ loadable }: { loadable: Loadable<NewsItem> }): ReactElement
 export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactElement {
   const { newsId } = route.params;
   const query = catalogApi.useGetNewsItemQuery(newsId);
-  const syncedSummary = useAppSelector(state =>
-    Object.values(selectNewsById(state)).find(newsItem => newsItem.id === newsId),
-  );
-  const summaryLoadable = toLoadable<NewsSummary>(query, syncedSummary);
+  const syncedSummary = useStoredEntity(selectNewsById, newsId);
+  const listedNewsItem = useStoredEntity(selectListedNewsById, newsId);
+  const summaryLoadable = toLoadable<NewsSummary>(query, syncedSummary ?? listedNewsItem);
   if (summaryLoadable.status !== 'ready') {
     return <UnloadedScreen {...summaryLoadable} subject="this story" skeleton={BODY_SKELETON} />;
   }
@@ -73,9 +75,8 @@ export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactEle
             {title}
           </AppText>
           {summary ? <AppText color="textSecondary">{summary}</AppText> : null}
-          <HeadlineDivider />
         </Headline>
-        <StoryBody loadable={toLoadable(query)} />
+        <StoryBody loadable={toLoadable(query, listedNewsItem)} />
         <BottomSpacer />
       </ScrollView>
     </Screen>
@@ -84,10 +85,7 @@ export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactEle
 
 const Headline = styled(Inset)`
   padding-top: 8px;
-`;
-
-const HeadlineDivider = styled(Divider)`
-  margin: 8px 0 16px;
+  padding-bottom: 16px;
 `;
 
 const Paragraph = styled(AppText)`

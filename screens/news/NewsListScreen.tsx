@@ -16,6 +16,7 @@ import type { NewsSummary } from '../../services/api/types';
 import { catalogApi } from '../../store/api/catalogApi';
 import { selectNewsById } from '../../store/catalog/catalogSelectors';
 import { Screen } from '../../theme/primitives';
+import { getStoryArtwork, selectListedNewsById } from './listedNews';
 import { ParagraphsSkeleton } from './ParagraphsSkeleton';
 
 /** Returns the news, newest first: the synced items at once, then older ones by page. */
@@ -53,13 +54,16 @@ function NoNews({ pages }: { pages: Pages<NewsSummary> }): ReactElement {
 
 export function NewsListScreen(): ReactElement {
   const pages = useNewsPages();
+  const listedNewsById = useAppSelector(selectListedNewsById);
   return (
     <Screen>
       <StackHeader title="News" />
       <OfflineBanner />
       <FlashList
         data={pages.items}
-        renderItem={({ item }) => <NewsRow newsItem={item} />}
+        renderItem={({ item }) => (
+          <NewsRow newsItem={item} artwork={getStoryArtwork(listedNewsById[item.id])} />
+        )}
         keyExtractor={newsItem => newsItem.id}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<SyncRefreshControl />}

@@ -4,7 +4,7 @@ import { TextButton } from '../../components/controls/buttons';
 import { Icon } from '../../components/controls/Icon';
 import { AppText } from '../../theme/AppText';
 import { SCREEN_MARGIN } from '../../theme/metrics';
-import { Card } from '../../theme/primitives';
+import { Card, Fill } from '../../theme/primitives';
 import type { Search, SearchStatus } from './useSearch';
 
 const REASONS: Partial<Record<SearchStatus, string>> = {
@@ -29,8 +29,11 @@ export function CachedResultsNotice({
         size={18}
         color="warning"
       />
-      <Message role="alert" aria-live="polite" variant="caption" color="textSecondary">
-        {`${reason} · showing saved results only`}
+      <Message accessible role="alert" aria-live="polite">
+        <AppText variant="captionStrong">{reason}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          Saved results only
+        </AppText>
       </Message>
       {status === 'failed' && <TextButton label="Retry" onPress={retry} />}
     </Container>
@@ -44,7 +47,6 @@ const Container = styled(Card)`
   padding: 0 12px;
 `;
 
-const Message = styled(AppText)`
-  flex: 1;
-  padding: 12px 0;
+const Message = styled(Fill)`
+  padding: 8px 0;
 `;

@@ -40,10 +40,13 @@ export function SetlistSummary({
       <Fill>
         <AppText variant="heading">{name}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {joinDetails(venue?.name, formatFullDate(getLocalDate(performance.startAt)))}
+          {venue?.name}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {formatCount(songs.length, 'song')}
+          {joinDetails(
+            formatFullDate(getLocalDate(performance.startAt)),
+            formatCount(songs.length, 'song'),
+          )}
         </AppText>
       </Fill>
     </Target>

@@ -72,7 +72,7 @@ const StaticSummary = styled(Fill)`
 `;
 
 const RowDivider = styled(Divider)`
-  margin: 0 ${ROW_PADDING}px;
+  margin: 2px ${ROW_PADDING}px;
 `;
 
 const SongNumber = styled(AppText)`

@@ -72,7 +72,7 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactElement {
       <FlashList
         {...scrollProps}
         data={performances}
-        renderItem={({ item }) => <PerformanceRow performance={item} />}
+        renderItem={({ item }) => <PerformanceRow performance={item} isVenueKnown />}
         keyExtractor={performance => performance.id}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<SyncRefreshControl />}
