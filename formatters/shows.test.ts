@@ -1,5 +1,11 @@
 import { buildPerformance, TEST_NOW, TEST_TODAY } from '../test/builders';
-import { formatEventDates, formatShowTimes, formatTicketSale, formatVenueClockNote } from './shows';
+import {
+  formatEventDates,
+  formatFirstPrice,
+  formatShowTimes,
+  formatTicketSale,
+  formatVenueClockNote,
+} from './shows';
 
 test('uses the UTC offset of the show’s date, not that of today', () => {
   setTimeZone('Europe/Berlin');
@@ -41,4 +47,8 @@ test('has no note for another zone with the same offset', () => {
   setTimeZone('Europe/Paris');
 
   expect(formatVenueClockNote(TEST_NOW, 'Europe/Berlin')).toBeNull();
+});
+
+test('keeps the first of several prices', () => {
+  expect(formatFirstPrice('$18 · $22 at the door')).toBe('$18');
 });

@@ -48,6 +48,11 @@ export function formatVenueClockNote(instant: string, timeZone: string): string 
   return `In your time zone. The venue is ${formatMinutes(Math.abs(minutes))} ${direction}.`;
 }
 
+/** `$18` for `$18 · $22 at the door` */
+export function formatFirstPrice(priceText: string): string {
+  return priceText.replace(/ · .*/, '');
+}
+
 /** `Sale opens 2 Apr, 10:00`, then `On sale since 2 Apr, 10:00`. Null without a sale time. */
 export function formatTicketSale(show: Performance, now: string): string | null {
   if (!show.ticketOpenAt) {

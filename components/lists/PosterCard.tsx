@@ -16,6 +16,7 @@ interface PosterCardProps {
   badges?: ReactNode;
   overline: string;
   subtitle: string;
+  maxTitleLineCount?: number;
   isDimmed?: boolean;
   isStruckThrough?: boolean;
   onPress: () => void;
@@ -28,6 +29,7 @@ export function PosterCard({
   badges,
   overline,
   subtitle,
+  maxTitleLineCount = 2,
   isDimmed = false,
   isStruckThrough = false,
   onPress,
@@ -47,7 +49,7 @@ export function PosterCard({
       <AppText
         variant="heading"
         color={isDimmed ? 'textSecondary' : 'textPrimary'}
-        numberOfLines={2}
+        numberOfLines={maxTitleLineCount}
         style={isStruckThrough && styles.struckThrough}
       >
         {subject.name}

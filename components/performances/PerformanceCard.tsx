@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { canAttendShow } from '../../domain/showStates';
 import { formatEventDay, formatTime } from '../../formatters/dates';
 import { PERFORMANCE_TYPE_LABELS } from '../../formatters/performances';
+import { formatFirstPrice } from '../../formatters/shows';
 import { joinDetails } from '../../formatters/text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
@@ -13,7 +14,7 @@ import { usePerformanceSummary } from './usePerformanceSummary';
 
 interface PerformanceCardProps {
   performance: Performance;
-  /** For a list of one day: omits the date, and adds the type. */
+  /** For a strip of one day: omits the date, adds the type, and keeps the title to one line. */
   isDayKnown?: boolean;
   aspectRatio?: number;
 }
@@ -43,7 +44,8 @@ export const PerformanceCard = memo(function PerformanceCard({
           ? joinDetails(formatTime(startAt), PERFORMANCE_TYPE_LABELS[type])
           : joinDetails(formatEventDay(startAt, today), formatTime(startAt))
       }
-      subtitle={joinDetails(venueName, priceText)}
+      subtitle={joinDetails(venueName, formatFirstPrice(priceText))}
+      maxTitleLineCount={isDayKnown ? 1 : 2}
       isDimmed={!canAttend}
       isStruckThrough={status === 'cancelled'}
       onPress={openPerformance}

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { formatEventDay, formatTime } from '../../formatters/dates';
 import { PERFORMANCE_TYPE_LABELS } from '../../formatters/performances';
+import { formatFirstPrice } from '../../formatters/shows';
 import { joinDetails } from '../../formatters/text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
@@ -17,6 +18,8 @@ interface PerformanceRowProps {
   performance: Performance;
   /** For a list of one day: omits the date, and adds the type and the price. */
   isDayKnown?: boolean;
+  /** For a list of one venue: replaces its name with the price. */
+  isVenueKnown?: boolean;
   /** Replaces the show's start, such as with the time of one artist's festival set. */
   startAt?: string;
 }
@@ -24,6 +27,7 @@ interface PerformanceRowProps {
 export const PerformanceRow = memo(function PerformanceRow({
   performance,
   isDayKnown = false,
+  isVenueKnown = false,
   startAt = performance.startAt,
 }: PerformanceRowProps): ReactElement {
   const { artworkSubject, venueName, openPerformance } = usePerformanceSummary(performance);
@@ -43,7 +47,9 @@ export const PerformanceRow = memo(function PerformanceRow({
         </>
       }
       title={title}
-      subtitle={joinDetails(venueName, isDayKnown && priceText)}
+      subtitle={
+        isVenueKnown ? priceText : joinDetails(venueName, isDayKnown && formatFirstPrice(priceText))
+      }
       isStruckThrough={status === 'cancelled'}
       trailing={<FavoriteButton targetType="performance" target={performance} />}
       onPress={openPerformance}

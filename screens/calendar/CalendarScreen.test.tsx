@@ -24,6 +24,14 @@ test('opens on today for a malformed date', async () => {
   expect(screen.getByText('Today · 2 shows')).toBeVisible();
 });
 
+test('follows the clock past midnight after a link to today', async () => {
+  const phone = await renderApp('calendar?date=2027-05-14', { catalog });
+
+  await settleApp(() => phone.setTime('2027-05-15T00:00:00.000Z'));
+
+  expect(screen.getByRole('radio', { name: 'Sat 15 May · today' })).toBeChecked();
+});
+
 test('lists only the chosen type', async () => {
   await renderApp('calendar', { catalog });
 

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Chip } from '../../components/controls/Chip';
 import { createOptions } from '../../components/controls/choices';
 import { CityChip } from '../../components/controls/CityFilter';
@@ -35,17 +35,20 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
   const selectedDate = isCalendarDate(dateParam) ? dateParam : today;
 
   // Today is stored as no date, so that the selection follows the clock past midnight.
-  const setDate = useCallback(
-    (date: string) => navigation.setParams({ date: date === today ? undefined : date }),
-    [navigation, today],
-  );
+  useEffect(() => {
+    if (dateParam === today) {
+      navigation.setParams({ date: undefined });
+    }
+  }, [dateParam, navigation, today]);
+
   const shiftPeriod = useCallback(
-    (periodCount: number) => setDate(addPeriodsToDate(selectedDate, period, periodCount)),
-    [period, selectedDate, setDate],
+    (periodCount: number) =>
+      navigation.setParams({ date: addPeriodsToDate(selectedDate, period, periodCount) }),
+    [navigation, period, selectedDate],
   );
 
   function selectDate(date: string): void {
-    setDate(date);
+    navigation.setParams({ date });
     setPeriod('week');
   }
 

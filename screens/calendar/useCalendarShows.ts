@@ -59,7 +59,7 @@ export function useCalendarShows(
       if (pastShows || date > lastUnsyncedDate) {
         return 'ready';
       }
-      return query.isError && !query.isFetching ? 'error' : 'loading';
+      return query.isError ? 'error' : 'loading';
     },
     refetch() {
       if (hasUnsyncedDates) {

@@ -33,6 +33,17 @@ test('leads from a day without shows to the next day that has one', async () => 
   expect(screen.getByText('Fri 28 May · 1 show')).toBeVisible();
 });
 
+test('opens Calendar on today after another day was chosen there', async () => {
+  await renderApp('', { catalog: twoCityCatalog });
+  await pressControl('All 2');
+  await pressControl('Sun 16 May', 'radio');
+  await pressControl(/^Home/);
+
+  await pressControl('All 2');
+
+  expect(screen.getByText('Today · 2 shows')).toBeVisible();
+});
+
 test('shows the cached shows and their age after an offline launch', async () => {
   const phone = await renderApp('', { catalog: twoCityCatalog });
   await settleApp(() => phone.device.setState({ isOnline: false }));

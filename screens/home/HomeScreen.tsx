@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ChipRow } from '../../components/controls/Chip';
 import { CityButton, CityChip } from '../../components/controls/CityFilter';
 import { SearchButton } from '../../components/controls/SearchButton';
@@ -17,6 +18,21 @@ import { UpdatesButton } from '../updates/UpdatesButton';
 import { HomeSections } from './HomeSections';
 import { HomeSkeleton } from './HomeSkeleton';
 
+/** Below this width, the wordmark at display size does not fit beside three buttons. */
+const MIN_LARGE_WORDMARK_WIDTH = 340;
+
+function Wordmark(): ReactElement {
+  const variant = useSafeAreaFrame().width < MIN_LARGE_WORDMARK_WIDTH ? 'heading' : 'display';
+  return (
+    <AppText variant={variant}>
+      Sidestage
+      <AppText variant={variant} color="accent">
+        .
+      </AppText>
+    </AppText>
+  );
+}
+
 export function HomeScreen(): ReactElement {
   const city = useAppSelector(selectActiveCity);
   const scrollRef = useRef<ScrollView>(null);
@@ -24,16 +40,7 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader
-        title={
-          <>
-            Sidestage
-            <AppText variant="display" color="accent">
-              .
-            </AppText>
-          </>
-        }
-      >
+      <TabHeader title={<Wordmark />}>
         <CityButton />
         <SearchButton />
         <UpdatesButton />

@@ -12,11 +12,6 @@ import { WeekSection } from './WeekSection';
 
 const FESTIVAL_CARD_WIDTH_FRACTION = 0.84;
 
-function SeeAllHeader({ title, onPress }: { title: string; onPress: () => void }): ReactElement {
-  const action = { label: 'See all', 'aria-label': `See all ${title.toLowerCase()}`, onPress };
-  return <SectionHeader title={title} action={action} />;
-}
-
 export function HomeSections(): ReactElement {
   const navigation = useAppNavigation();
   const { todayShows, weekShows, weekShowCount, festivals, albums, newsItems } =
@@ -28,9 +23,12 @@ export function HomeSections(): ReactElement {
       <WeekSection shows={weekShows} totalCount={weekShowCount} />
       {festivals.length > 0 && (
         <>
-          <SeeAllHeader
+          <SectionHeader
             title="Festivals"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Festivals' })}
+            action={{
+              label: 'All festivals',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Festivals' }),
+            }}
           />
           <CardStrip
             label="Upcoming festivals"
@@ -42,16 +40,22 @@ export function HomeSections(): ReactElement {
       )}
       {albums.length > 0 && (
         <>
-          <SeeAllHeader
+          <SectionHeader
             title="New albums"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Albums' })}
+            action={{
+              label: 'All albums',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Albums' }),
+            }}
           />
           <AlbumShelf albums={albums} />
         </>
       )}
       {newsItems.length > 0 && (
         <>
-          <SeeAllHeader title="News" onPress={() => navigation.navigate('NewsList')} />
+          <SectionHeader
+            title="News"
+            action={{ label: 'All news', onPress: () => navigation.navigate('NewsList') }}
+          />
           {newsItems.map(newsItem => (
             <NewsRow key={newsItem.id} newsItem={newsItem} />
           ))}

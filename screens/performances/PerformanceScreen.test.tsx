@@ -7,7 +7,7 @@ import {
   buildPerformance,
   buildSlot,
 } from '../../test/builders';
-import { pressControl, renderApp, syncApp } from '../../test/renderApp';
+import { pressControl, renderApp, settleApp, syncApp } from '../../test/renderApp';
 
 const ticketUrl = 'https://tickets.example.com/1';
 
@@ -63,8 +63,7 @@ test('offers tickets only once the sale opens', async () => {
   const phone = await renderPerformance({ ticketUrl, ticketOpenAt: '2027-05-14T19:00:00.000Z' });
   expect(screen.queryByText('Get tickets')).toBeNull();
 
-  phone.setTime('2027-05-14T19:00:00.000Z');
-  await syncApp(phone);
+  await settleApp(() => phone.setTime('2027-05-14T19:00:00.000Z'));
 
   expect(screen.getByText('Get tickets')).toBeVisible();
 });

@@ -18,7 +18,7 @@ import { PerformanceHero } from './PerformanceHero';
 import { StatusNotice } from './StatusNotice';
 import { TicketBar } from './TicketBar';
 
-const ARTWORK_HEIGHT_FRACTION = 0.4;
+const ARTWORK_HEIGHT_FRACTION = 0.38;
 
 export function PerformanceScreen({ route }: ScreenProps<'Performance'>): ReactElement {
   const loadable = usePerformance(route.params.performanceId);

@@ -23,7 +23,7 @@ const NOTICES = {
     color: 'error',
     background: 'surface',
     title: 'This show is cancelled',
-    message: 'If you have a ticket, ask the seller about a refund.',
+    message: 'Ask your ticket seller about a refund.',
   },
 } as const;
 

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { intersection, isEqual, mapValues, union, uniq } from 'es-toolkit';
+import { addDaysToDate } from '../../domain/dates';
 import { getTimePhase, type TimePhase } from '../../domain/performances';
 import { filterShowsByType, groupShowsIntoTours } from '../../domain/showLists';
 import { getFestivalPhase } from '../../domain/showStates';
@@ -37,12 +38,16 @@ export const selectFestivalPhase = createSelector(
 /** The running and upcoming festivals, by start date. */
 export const selectCurrentFestivals = createSelector(
   [selectFestivals, selectVenuesById, selectToday, selectNow],
-  (festivals, venuesById, today, now) =>
-    festivals.filter(
-      // The date comparison avoids a slow Intl call for each upcoming festival.
-      festival =>
-        festival.endDate >= today || getPhaseAtVenue(festival, venuesById, now) !== 'ended',
-    ),
+  (festivals, venuesById, today, now) => {
+    // The venue's zone needs a slow Intl call, and matters only for two days after the end date.
+    const minEndDate = addDaysToDate(today, -2);
+    return festivals
+      .filter(festival => festival.endDate >= minEndDate)
+      .filter(
+        festival =>
+          festival.endDate >= today || getPhaseAtVenue(festival, venuesById, now) !== 'ended',
+      );
+  },
   STABLE_RESULT_OPTIONS,
 );
 
