@@ -33,8 +33,8 @@ test.each([
   ['2027-05-14T18:47:00.000Z', 'Just now'],
   ['2027-05-14T17:46:00.000Z', '59 min ago'],
   ['2027-05-14T15:00:00.000Z', '3 hr ago'],
-  ['2027-05-13T23:00:00.000Z', 'Yesterday'],
-  ['2027-05-02T12:00:00.000Z', '2 May'],
+  ['2027-05-13T23:00:00.000Z', '1 day ago'],
+  ['2027-05-02T12:00:00.000Z', '12 days ago'],
 ])('formats the age of an update created at %s as "%s"', (createdAt, expectedText) => {
   expect(formatUpdateAge(createdAt, TEST_NOW)).toBe(expectedText);
 });

@@ -1,9 +1,9 @@
 import { differenceInMinutes } from 'date-fns';
-import { getLocalDate } from '../domain/dates';
+import { countDaysBetween, getLocalDate } from '../domain/dates';
 import type { Update } from '../domain/updates';
 import { formatAbsoluteDay } from './absoluteDates';
-import { formatDayMonth, formatEventDay, formatRelativeDate, formatTime } from './dates';
-import { joinDetails } from './text';
+import { formatEventDay, formatTime } from './dates';
+import { formatCount, joinDetails } from './text';
 
 const MAX_SHOWN_UNREAD_COUNT = 99;
 
@@ -32,17 +32,16 @@ export function formatUpdateTime(
   );
 }
 
-/** `Just now`, `5 min ago`, `3 hr ago`, `Yesterday` or `12 May` */
+/** `Just now`, `5 min ago`, `3 hr ago` or `2 days ago`. A date would read as the show's. */
 export function formatUpdateAge(createdAt: string, now: string): string {
   const ageMinutes = differenceInMinutes(now, createdAt);
   if (ageMinutes < 60) {
     return ageMinutes < 1 ? 'Just now' : `${ageMinutes} min ago`;
   }
-  const createdDate = getLocalDate(createdAt);
-  const today = getLocalDate(now);
-  return createdDate === today
+  const ageDays = countDaysBetween(getLocalDate(createdAt), getLocalDate(now));
+  return ageDays === 0
     ? `${Math.floor(ageMinutes / 60)} hr ago`
-    : formatRelativeDate(createdDate, today, formatDayMonth);
+    : `${formatCount(ageDays, 'day')} ago`;
 }
 
 export function formatUnreadCount(unreadCount: number): string {

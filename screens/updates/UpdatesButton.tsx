@@ -25,8 +25,8 @@ export function UpdatesButton(): ReactElement {
 
 const UnreadMark = styled.View`
   position: absolute;
-  top: 8px;
-  right: 8px;
+  top: 6px;
+  right: 6px;
   width: 14px;
   height: 14px;
   border: 2px solid ${({ theme }) => theme.colors.background};
