@@ -34,12 +34,9 @@ export function StoryScreen({ story }: { story: Story }): ReactElement {
   const isBusy = !isSettled || isSharing;
 
   async function shareStory(shareImage: (imageUri: string) => Promise<void>): Promise<void> {
-    if (!storyRef.current) {
-      return;
-    }
     setIsSharing(true);
     try {
-      await shareImage(await captureStory(storyRef.current));
+      await shareImage(await captureStory(storyRef));
     } catch {
       showErrorToast('Can’t share this story right now. Try again.');
     } finally {

@@ -11,6 +11,7 @@ jest.mock('react-native-share', () => ({
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const IMAGE_URI = 'data:image/jpeg;base64,AAAA';
+const viewRef = { current: {} };
 
 function createSharer(platform, metaAppId = 'meta-app-id') {
   jest.replaceProperty(Platform, 'OS', platform);
@@ -24,10 +25,10 @@ test.each([
 ])('captures 1080 x 1920 pixels on %s at pixel ratio %d', async (platform, pixelRatio, size) => {
   jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
 
-  await createSharer(platform).captureStory('view');
+  await createSharer(platform).captureStory(viewRef);
 
   expect(captureRef).toHaveBeenCalledWith(
-    'view',
+    viewRef,
     expect.objectContaining({ ...size, result: 'data-uri' }),
   );
 });

@@ -14,10 +14,10 @@ async function isInstagramInstalled(): Promise<boolean> {
 
 export function createStorySharer(metaAppId = ''): StorySharer {
   return {
-    captureStory(view) {
+    captureStory(viewRef) {
       // view-shot 5 reads the size as points on iOS and as pixels on Android.
       const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-      return captureRef(view, {
+      return captureRef(viewRef, {
         width: STORY_IMAGE_SIZE.width / pixelsPerUnit,
         height: STORY_IMAGE_SIZE.height / pixelsPerUnit,
         format: 'jpg',
