@@ -28,7 +28,7 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <Container $gap={12}>
       <Icon name="cloud-off-outline" size={18} color="warning" />
-      <Fill>
+      <Fill style={{ paddingVertical: 8 }}>
         <AppText
           variant="caption"
           color="textSecondary"

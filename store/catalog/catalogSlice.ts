@@ -2,6 +2,7 @@ import {
   createEntityAdapter,
   createSlice,
   current,
+  type Draft,
   type EntityState,
   type PayloadAction,
 } from '@reduxjs/toolkit';
@@ -65,24 +66,31 @@ function applySyncPage(state: CatalogState, { changes, isReset }: SyncPage): voi
   }
 }
 
-function evictEntities<Entity extends { id: string }>(
-  collection: EntityState<Entity, string>,
-  isExpired: (entity: Entity) => boolean,
-): void {
-  const expiredIds = Object.values(current(collection).entities)
-    .filter(isExpired)
+function findIds<Entity extends { id: string }>(
+  { entities }: EntityState<Entity, string>,
+  isMatch: (entity: Entity) => boolean,
+): string[] {
+  return Object.values(entities)
+    .filter(isMatch)
     .map(entity => entity.id);
-  adapter.removeMany(collection as Collection, expiredIds);
 }
 
 function evictOutsideWindow(
-  state: CatalogState,
+  state: Draft<CatalogState>,
   { minEndAt, minReleaseDate, minPublishedAt }: SyncWindow,
 ): void {
-  evictEntities(state.performances, performance => performance.endAt < minEndAt);
-  evictEntities(state.festivals, festival => festival.endDate < minEndAt.slice(0, 10));
-  evictEntities(state.albums, album => album.releaseDate < minReleaseDate);
-  evictEntities(state.news, newsItem => newsItem.publishedAt < minPublishedAt);
+  // Reading through the draft would create a proxy for every entity.
+  const { performances, festivals, albums, news } = current(state);
+  const expiredIds = [
+    ...findIds(performances, performance => performance.endAt < minEndAt),
+    ...findIds(festivals, festival => festival.endDate < minEndAt.slice(0, 10)),
+    ...findIds(albums, album => album.releaseDate < minReleaseDate),
+    ...findIds(news, newsItem => newsItem.publishedAt < minPublishedAt),
+  ];
+  for (const name of COLLECTION_NAMES) {
+    const collection: Collection = state[name];
+    adapter.removeMany(collection, expiredIds);
+  }
 }
 
 export const catalogSlice = createSlice({

@@ -37,6 +37,7 @@ export const albums = pgTable(
       .generatedAlwaysAs(sql`normalize_search_text(title) || normalize_track_titles(tracks)`),
   },
   table => [
+    index('albums_updated_at').on(table.updatedAt, table.id),
     index('albums_artist_id').on(table.artistId),
     index('albums_release_date').on(table.releaseDate, table.id),
     index('albums_search_text').using('gin', table.searchText.op('gin_trgm_ops')),

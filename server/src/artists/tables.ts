@@ -17,6 +17,7 @@ export const artists = pgTable(
       .generatedAlwaysAs(sql`normalize_search_text(name)`),
   },
   table => [
+    index('artists_updated_at').on(table.updatedAt, table.id),
     index('artists_name').on(table.name, table.id),
     index('artists_search_text').using('gin', table.searchText.op('gin_trgm_ops')),
   ],

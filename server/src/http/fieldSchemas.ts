@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { IMAGE_URL_PATTERN } from '../images/imageUrls.ts';
 
 export const MAX_NAME_LENGTH = 300;
 const MAX_URL_LENGTH = 2000;
-const UPLOADED_IMAGE_PATH = /^\/images\/[0-9a-f-]{36}\/detail\.webp$/;
 const YEAR_MESSAGE = 'Enter a year from 1900 to 2199';
 
 function isStorableText(text: string): boolean {
@@ -15,7 +15,7 @@ function isWebUrl(text: string): boolean {
 }
 
 function isImageUrl(text: string): boolean {
-  return UPLOADED_IMAGE_PATH.test(text) || (isWebUrl(text) && /^https:/i.test(text));
+  return IMAGE_URL_PATTERN.test(text) || (isWebUrl(text) && /^https:/i.test(text));
 }
 
 function isTimeZone(timeZone: string): boolean {

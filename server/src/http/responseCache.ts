@@ -11,6 +11,12 @@ const MAX_CACHE_BYTES = 32 * 2 ** 20;
 const MAX_ENTRY_COUNT = 5000;
 const TTL_MS = 60_000;
 
+/** An entry is compressed once. The filtered strategy suits JSON that is full of random ids. */
+const GZIP_OPTIONS = {
+  level: zlib.constants.Z_BEST_COMPRESSION,
+  strategy: zlib.constants.Z_FILTERED,
+};
+
 const gzip = promisify(zlib.gzip);
 
 interface CacheEntry {
@@ -28,21 +34,20 @@ export interface ResponseCache {
 async function createEntry(loadResult: ResultLoader): Promise<CacheEntry> {
   const body = Buffer.from(JSON.stringify(await loadResult()));
   // The copy releases zlib's 16 KB output chunk, which a short result would otherwise retain.
-  const gzipBody = Buffer.from(await gzip(body));
+  const gzipBody = Buffer.from(await gzip(body, GZIP_OPTIONS));
   return { body, gzipBody, etag: `W/"${hash('sha1', body, 'base64url')}"` };
 }
 
+/** `send` answers 304 when the request has the entry's ETag. */
 function sendEntry(request: Request, response: Response, entry: CacheEntry): void {
-  response.set({ 'Cache-Control': 'no-cache', ETag: entry.etag }).vary('Accept-Encoding');
-  if (request.fresh) {
-    response.status(304).end();
-    return;
-  }
-  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response
+    .set({ 'Cache-Control': 'no-cache', ETag: entry.etag })
+    .vary('Accept-Encoding')
+    .type('json');
   if (request.acceptsEncodings('gzip')) {
-    response.setHeader('Content-Encoding', 'gzip').end(entry.gzipBody);
+    response.set('Content-Encoding', 'gzip').send(entry.gzipBody);
   } else {
-    response.end(entry.body);
+    response.send(entry.body);
   }
 }
 

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { useTestServer } from '../../test/testServer.ts';
 
 const MAX_UPLOAD_BYTES = 10 * 2 ** 20;
+import { generateImageId } from './imageUrls.ts';
 
 const server = useTestServer();
 
@@ -109,7 +110,7 @@ test('refuses an upload without a file', async () => {
 });
 
 test('answers 404 for an unknown image', async () => {
-  const response = await server.guest.get(`/images/${crypto.randomUUID()}/list.webp`);
+  const response = await server.guest.get(`/images/${generateImageId()}/list.webp`);
 
   expect(response.status).toBe(404);
 });

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { NextFunction, Request, Response } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
 import { defineRoute, type Route } from '../http/defineRoute.ts';
 import { createNotFoundError, createValidationError, HttpError } from '../http/errors.ts';
-import { idSchema } from '../http/fieldSchemas.ts';
+import { generateImageId, getImageUrl, IMAGE_ID_PATTERN } from './imageUrls.ts';
 import { resizeImage } from './resizeImage.ts';
 import { images } from './tables.ts';
 
@@ -41,7 +40,10 @@ export const imageRoutes: Route[] = [
     path: '/images/{id}/{fileName}',
     summary: 'Get an uploaded image in list or detail size',
     permission: 'guest',
-    params: z.object({ id: idSchema, fileName: z.enum(['list.webp', 'detail.webp']) }),
+    params: z.object({
+      id: z.string().regex(IMAGE_ID_PATTERN, 'That is not an image address'),
+      fileName: z.enum(['list.webp', 'detail.webp']),
+    }),
     response: binarySchema,
     responseMediaType: 'image/webp',
     async handle({ params, response }, { database }) {
@@ -74,12 +76,12 @@ export const imageRoutes: Route[] = [
       if (!request.file) {
         throw createValidationError({ image: 'Choose an image' });
       }
-      const id = randomUUID();
+      const id = generateImageId();
       const resizedImages = await resizeImage(request.file.buffer);
       await database
         .insert(images)
         .values({ id, ...resizedImages, createdAt: getNow().toISOString() });
-      return { url: `/images/${id}/detail.webp` };
+      return { url: getImageUrl(id) };
     },
   }),
 ];

@@ -48,6 +48,7 @@ export const performances = pgTable(
       sql`(${table.festivalId} is null) = (${table.festivalDate} is null)`,
     ),
     unique('performances_festival_day').on(table.festivalId, table.festivalDate),
+    index('performances_updated_at').on(table.updatedAt, table.id),
     index('performances_start_at').on(table.startAt, table.id),
     index('performances_venue_id').on(table.venueId, table.startAt),
     index('performances_search_text').using('gin', table.searchText.op('gin_trgm_ops')),

@@ -81,10 +81,11 @@ async function loadChangeSet(
       transaction,
       selectChanged('album', albums, gte(albums.releaseDate, window.minReleaseDate)),
     ),
-    performances: await findVisiblePerformances(
-      transaction,
-      selectChanged('performance', performances, gte(performances.endAt, window.minEndAt)),
-    ),
+    performances: await findVisiblePerformances(transaction, {
+      ...selectChanged('performance', performances, gte(performances.endAt, window.minEndAt)),
+      // Neighbors that share a venue id compress better.
+      orderBy: [asc(performances.venueId)],
+    }),
     festivals: await findVisibleFestivals(
       transaction,
       selectChanged('festival', festivals, gte(festivals.endDate, window.minEndAt.slice(0, 10))),

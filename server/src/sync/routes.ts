@@ -4,7 +4,7 @@ import { readSyncPage } from './readSyncPage.ts';
 import { syncPageSchema } from './schemas.ts';
 import { getSyncWindow } from './syncWindow.ts';
 
-const MAX_CHANGES_PER_PAGE = 2000;
+const MAX_CHANGES_PER_PAGE = 5000;
 
 export const syncRoutes: Route[] = [
   defineRoute({
