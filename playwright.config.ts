@@ -30,5 +30,6 @@ export default defineConfig({
   projects: [
     { name: 'checks', testMatch: '*.spec.ts', use: { timezoneId: 'UTC' } },
     { name: 'screenshots', testMatch: '*.screenshots.ts', use: { deviceScaleFactor: 1.5 } },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 600_000 },
   ],
 });
