@@ -16,7 +16,7 @@ export const ENTITY_NOUNS: Record<EntityType, { singular: string; plural: string
   performance: { singular: 'show', plural: 'shows' },
   festival: { singular: 'festival', plural: 'festivals' },
   setlist: { singular: 'setlist', plural: 'setlists' },
-  news: { singular: 'news item', plural: 'news' },
+  news: { singular: 'article', plural: 'news' },
 };
 
 /** Formats a `WallClock.time` in the device's locale. */

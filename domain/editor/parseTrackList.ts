@@ -24,7 +24,8 @@ function joinTrackLines(lines: string[]): string[] {
     POSITION_CELL.test(line) && parseInt(line, 10) === position;
   const hasPositionLines =
     isPositionLine(lines[0] ?? '', 1) && lines.some(line => isPositionLine(line, 2));
-  const hasDurationLines = lines.every((line, index) => isDuration(line) === (index % 2 === 1));
+  const hasDurationLines =
+    lines.length % 2 === 0 && lines.every((line, index) => isDuration(line) === (index % 2 === 1));
 
   const tracks: string[][] = [];
   for (const line of lines) {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { OutlineButton } from '../../../components/controls/buttons';
 import { IconButton } from '../../../components/controls/IconButton';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';

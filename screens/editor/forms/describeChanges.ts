@@ -28,12 +28,11 @@ export function formatRowDetail({ schedule, detail }: RowSummary): string {
   return joinDetails(schedule && formatZonedTimeRange(schedule, schedule.timeZone), detail);
 }
 
-/** `get` is untyped; the type of `descriptor.name` guarantees the value's. */
 function getFieldValue<Values extends FieldValues, Value>(
   descriptor: BaseDescriptor<Values, Value>,
   values: Values,
 ): Value {
-  return get(values, descriptor.name) as Value;
+  return get<Values, Value>(values, descriptor.name);
 }
 
 function formatFieldValue<Values extends FieldValues>(

@@ -14,25 +14,10 @@ export const baseFieldSchemas = { published: z.boolean(), updatedAt: z.string().
 /** Converts a chosen entity to its id. */
 export const referenceSchema = z.custom<EntitySummary>().transform(summary => summary.id);
 
-/** Returns a transform that reports `message` where `parseValue` returns null. */
-function createParser<Input, Output>(
-  parseValue: (value: Input) => Output | null,
-  message: string,
-): (value: Input, context: z.RefinementCtx) => Output {
-  return (value, context) => {
-    const parsedValue = parseValue(value);
-    if (parsedValue === null) {
-      context.addIssue({ code: 'custom', message });
-      return z.NEVER;
-    }
-    return parsedValue;
-  };
-}
-
 export function createRequiredReferenceSchema(
   message: string,
 ): z.ZodType<string, EntitySummary | null> {
-  return referenceSchema.nullable().transform(createParser(id => id, message));
+  return referenceSchema.nullable().pipe(z.string(message));
 }
 
 export function createTextSchema({ minLength = 0, maxLength }: TextLimits): z.ZodString {
@@ -44,7 +29,7 @@ export function createTextSchema({ minLength = 0, maxLength }: TextLimits): z.Zo
 }
 
 export function createWebUrlSchema(limits: TextLimits): z.ZodType<string, string> {
-  return createTextSchema(limits).transform(createParser(parseWebUrl, WEB_URL_MESSAGE));
+  return createTextSchema(limits).transform(parseWebUrl).pipe(z.string(WEB_URL_MESSAGE));
 }
 
 export function createNumberSchema(
@@ -54,8 +39,8 @@ export function createNumberSchema(
 ): z.ZodType<number, string> {
   return z
     .string()
-    .transform(createParser(parseNumber, message))
-    .pipe(z.number().min(minimum, message).max(maximum, message));
+    .transform(parseNumber)
+    .pipe(z.number(message).min(minimum, message).max(maximum, message));
 }
 
 /** Converts blank text to null, and passes other text to `schema`. */

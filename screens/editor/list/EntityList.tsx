@@ -30,12 +30,11 @@ const VISIBILITY_OPTIONS: Option<SummaryQuery['visibility']>[] = [
 
 const UNPUBLISH_WARNINGS: Partial<Record<EntityType, string>> = {
   artist: 'Fans will no longer see this artist, or their albums, sets and setlists.',
-  venue:
-    'Fans will no longer see this venue or its shows. Members who follow an upcoming one are notified.',
+  venue: 'Fans will no longer see this venue, or its shows and festivals.',
   performance:
-    'Fans will no longer see this show. Unless it is over, members who follow it are notified.',
+    'Fans will no longer see this show, and their reminders pause. If it’s off, cancel it instead, so that they’re told.',
   festival:
-    'Fans will no longer see this festival or its days. Unless it is over, members who follow it are notified.',
+    'Fans will no longer see this festival or its days, and their picks and reminders pause.',
 };
 
 export function EntityList({ entityType }: { entityType: EntityType }): ReactElement {

@@ -1,29 +1,30 @@
 import type { TimetableImportResult } from '../../../domain/editor/types';
-import { formatZonedTimeRange } from '../../../formatters/editor';
-import { formatCount, joinDetails } from '../../../formatters/text';
 import type { ApiSchemas } from '../../../services/api/types';
 
-export interface PreviewEntry {
-  kind: 'error' | 'removed' | 'changed' | 'added';
-  title: string;
-  detail: string;
-  /** The schedule that a changed set had. */
-  previousDetail?: string;
-  note?: string;
+export type ErrorEntry = ApiSchemas['TimetableRowError'] & { kind: 'error'; lineText: string };
+
+export interface SetEntry {
+  kind: 'removed' | 'changed' | 'added';
+  set: ApiSchemas['TimetableRemovedSet' | 'TimetableChangedSet' | 'TimetableAddedSet'];
 }
 
-export type PreviewRow = PreviewEntry | { kind: 'heading'; title: string; entryCount: number };
+export type PreviewRow =
+  ErrorEntry | SetEntry | { kind: 'heading'; title: string; entryCount: number };
 
-function buildSection(title: string, entries: PreviewEntry[]): PreviewRow[] {
+function buildSection(title: string, entries: PreviewRow[]): PreviewRow[] {
   return entries.length > 0
     ? [{ kind: 'heading', title, entryCount: entries.length }, ...entries]
     : [];
 }
 
-function formatNote({ isEndInferred = false, pickCount = 0 }): string {
-  return joinDetails(
-    isEndInferred && 'No end given, so this one is assumed',
-    pickCount > 0 && `Picked by ${formatCount(pickCount, 'member')}`,
+function buildSetSection(
+  kind: SetEntry['kind'],
+  title: string,
+  sets: SetEntry['set'][],
+): PreviewRow[] {
+  return buildSection(
+    title,
+    sets.map(set => ({ kind, set })),
   );
 }
 
@@ -33,33 +34,15 @@ export function buildPreviewRows(
   timetableText: string,
 ): PreviewRow[] {
   const lines = timetableText.split(/\r\n|\r|\n/);
-  const formatSchedule = (schedule: ApiSchemas['TimetableSetSchedule']): string =>
-    joinDetails(formatZonedTimeRange(schedule, result.timeZone), schedule.stage);
-
-  function buildSetEntries(
-    kind: PreviewEntry['kind'],
-    sets: ApiSchemas['TimetableAddedSet' | 'TimetableChangedSet' | 'TimetableRemovedSet'][],
-  ): PreviewEntry[] {
-    return sets.map(set => ({
-      kind,
-      title: set.artistName,
-      detail: formatSchedule(set),
-      previousDetail: 'previous' in set ? formatSchedule(set.previous) : undefined,
-      note: formatNote(set),
-    }));
-  }
-
+  const errorEntries = result.rowErrors.map((error): ErrorEntry => ({
+    ...error,
+    kind: 'error',
+    lineText: lines[error.lineNumber - 1] ?? '',
+  }));
   return [
-    ...buildSection(
-      'Rows with errors',
-      result.rowErrors.map(({ lineNumber, message }) => ({
-        kind: 'error',
-        title: `Line ${lineNumber}: ${message}`,
-        detail: lines[lineNumber - 1] ?? '',
-      })),
-    ),
-    ...buildSection('Removed', buildSetEntries('removed', result.removedSets)),
-    ...buildSection('Changed', buildSetEntries('changed', result.changedSets)),
-    ...buildSection('Added', buildSetEntries('added', result.addedSets)),
+    ...buildSection('Rows with errors', errorEntries),
+    ...buildSetSection('removed', 'Removed', result.removedSets),
+    ...buildSetSection('changed', 'Changed', result.changedSets),
+    ...buildSetSection('added', 'Added', result.addedSets),
   ];
 }

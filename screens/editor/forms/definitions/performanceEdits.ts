@@ -1,4 +1,4 @@
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { mapTimes, shiftTimes } from '../../../../domain/editor/showTimes';
 import type { EntitySummary } from '../../../../domain/editor/types';
 import { getInstant, getWallClock } from '../../../../domain/editor/wallClock';
@@ -72,32 +72,25 @@ export function duplicateShow(values: PerformanceValues): PerformanceValues {
 }
 
 function getAnnouncedFields(values: PerformanceValues): object {
-  return {
-    ...pick(values, ['published', 'status', 'startAt', 'endAt']),
-    isHidden: isHidden(values),
-    lineup: values.lineup.map(({ artist, stage, startAt, endAt }) => [
-      artist?.id,
-      stage.trim(),
-      startAt,
-      endAt,
-    ]),
-  };
+  const { status, startAt, endAt, lineup } = values;
+  const slots = lineup.map(slot => [slot.artist?.id, slot.stage.trim(), slot.startAt, slot.endAt]);
+  return status === 'cancelled' ? { status } : { startAt, endAt, slots };
 }
 
-function isHidden({ published, venue, festival }: PerformanceValues): boolean {
-  return !published || venue?.published === false || festival?.published === false;
+function isVisible({ published, venue, festival }: PerformanceValues): boolean {
+  return published && venue?.published !== false && festival?.published !== false;
 }
 
-/** Members hear when a visible show that has not ended changes its status, times or sets, or is hidden. */
+/** Members hear when a visible show that has not ended is cancelled, reinstated, moved or gets other sets. */
 export function isNotifyingChange(
   savedValues: PerformanceValues,
   values: PerformanceValues,
   now: string,
 ): boolean {
-  const isUpcoming = savedValues.endAt > now || values.endAt > now;
+  const versions = [savedValues, values];
   return (
-    isUpcoming &&
-    !isHidden(savedValues) &&
+    versions.some(version => version.endAt > now) &&
+    versions.every(isVisible) &&
     !isEqual(getAnnouncedFields(savedValues), getAnnouncedFields(values))
   );
 }

@@ -1,140 +1,62 @@
-import { unionBy, upperFirst } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import {
-  OutlineButton,
-  TextButton,
-  type ButtonAction,
-} from '../../../../components/controls/buttons';
-import { Chip } from '../../../../components/controls/Chip';
-import { IconButton } from '../../../../components/controls/IconButton';
-import { BottomBar } from '../../../../components/layout/BottomBar';
-import { ListToolbar } from '../../../../components/lists/ListToolbar';
+import { TextButton } from '../../../../components/controls/buttons';
 import { Sheet, type SheetProps } from '../../../../components/sheets/Sheet';
-import { MessageState } from '../../../../components/states/MessageState';
-import type { EntitySummary } from '../../../../domain/editor/types';
-import { ENTITY_NOUNS } from '../../../../formatters/editor';
-import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
-import { usePages } from '../../../../hooks/usePages';
-import type { EntityType } from '../../../../services/api/types';
-import { editorApi } from '../../../../store/editor/editorApi';
-import { Fill, Inset } from '../../../../theme/primitives';
-import { PagedList } from '../../shared/PagedList';
-import { SummaryRow } from '../../shared/SummaryRow';
-import { InlineCreateForm } from './InlineCreateForm';
+import { Inset, WrappingRow } from '../../../../theme/primitives';
+import { WarningCard } from '../../shared/WarningCard';
+import { InlineCreateForm, type CreationRequest } from './InlineCreateForm';
+import { PickerList, type PickerListProps } from './PickerList';
 
-interface PickerContentProps {
-  entityTypes: [EntityType, ...EntityType[]];
-  selection: EntitySummary[];
-  /** A button below the list. */
-  action?: ButtonAction;
-  onChoose: (summary: EntitySummary) => void;
-}
-
-function PickerContent({
-  entityTypes,
-  selection,
-  action,
-  onChoose,
-}: PickerContentProps): ReactElement {
-  const [entityType, setEntityType] = useState(entityTypes[0]);
-  const [searchText, setSearchText] = useState('');
-  const [isCreating, setIsCreating] = useState(false);
-  // Rows keep their order while the picker is open, however the selection changes.
-  const [initialSelection] = useState(selection);
-  const name = searchText.trim();
-  const searchQuery = useDebouncedValue(name) || undefined;
-  const pages = usePages(editorApi.useGetSummaryPagesInfiniteQuery({ entityType, q: searchQuery }));
-  const { singular, plural } = ENTITY_NOUNS[entityType];
-  const canCreate = entityType === 'artist' || entityType === 'venue';
-  const leadingItems = searchQuery
-    ? []
-    : initialSelection.filter(summary => summary.entityType === entityType);
-
-  if (isCreating && canCreate) {
-    return (
-      <InlineCreateForm
-        entityType={entityType}
-        name={name}
-        onCancel={() => setIsCreating(false)}
-        onChoose={summary => {
-          setIsCreating(false);
-          onChoose(summary);
-        }}
-      />
-    );
-  }
-  return (
-    <>
-      <ListToolbar
-        search={{ placeholder: `Search ${plural}`, value: searchText, onChangeText: setSearchText }}
-      >
-        {entityTypes.length > 1 &&
-          entityTypes.map(type => (
-            <Chip
-              key={type}
-              label={upperFirst(ENTITY_NOUNS[type].plural)}
-              isSelected={type === entityType}
-              onPress={() => setEntityType(type)}
-            />
-          ))}
-      </ListToolbar>
-      {canCreate && (
-        <Inset>
-          <TextButton
-            icon="plus-circle-outline"
-            label={name ? `Add “${name}” as a new ${singular}` : `Add a new ${singular}`}
-            style={{ justifyContent: 'flex-start' }}
-            onPress={() => setIsCreating(true)}
-          />
-        </Inset>
-      )}
-      <Fill>
-        <PagedList
-          subject={plural}
-          pages={{ ...pages, items: unionBy(leadingItems, pages.items, ({ id }) => id) }}
-          emptyState={
-            <MessageState
-              icon="magnify"
-              title={searchQuery ? 'Nothing found.' : `No ${plural} yet`}
-            />
-          }
-          renderItem={({ item }) => (
-            <SummaryRow
-              summary={item}
-              onPress={() => onChoose(item)}
-              trailing={
-                selection.some(({ id }) => id === item.id) && (
-                  <IconButton
-                    icon="check-circle"
-                    label={`Selected: ${item.title}`}
-                    color="accent"
-                    onPress={() => onChoose(item)}
-                  />
-                )
-              }
-            />
-          )}
-        />
-      </Fill>
-      {action && (
-        <BottomBar>
-          <OutlineButton {...action} />
-        </BottomBar>
-      )}
-    </>
-  );
-}
+type EntityPickerProps = Pick<SheetProps, 'title' | 'isVisible' | 'onClose'> &
+  Omit<PickerListProps, 'onCreate'>;
 
 /** A searchable list of entities, drafts included, that can create an artist or a venue in place. */
 export function EntityPicker({
   title,
   isVisible,
   onClose,
-  ...contentProps
-}: Pick<SheetProps, 'title' | 'isVisible' | 'onClose'> & PickerContentProps): ReactElement {
+  ...listProps
+}: EntityPickerProps): ReactElement {
+  const [creation, setCreation] = useState<CreationRequest | null>(null);
+  // The question is part of this sheet, because a second sheet cannot open over it.
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function endCreation(): void {
+    setCreation(null);
+    setIsConfirmingDiscard(false);
+  }
+
   return (
-    <Sheet title={title} isVisible={isVisible} onClose={onClose} isFullHeight>
-      <PickerContent {...contentProps} />
+    <Sheet
+      title={creation ? `New ${creation.entityType}` : title}
+      isVisible={isVisible}
+      isFullHeight
+      onClose={creation ? () => setIsConfirmingDiscard(true) : onClose}
+    >
+      {isConfirmingDiscard && (
+        <Inset style={{ paddingBottom: 16 }}>
+          <WarningCard icon="alert-outline" message="What you typed here hasn’t been saved.">
+            <WrappingRow $gap={24}>
+              <TextButton label="Discard" color="textPrimary" onPress={endCreation} />
+              <TextButton
+                label="Keep editing"
+                color="textSecondary"
+                onPress={() => setIsConfirmingDiscard(false)}
+              />
+            </WrappingRow>
+          </WarningCard>
+        </Inset>
+      )}
+      {creation ? (
+        <InlineCreateForm
+          {...creation}
+          onChoose={summary => {
+            endCreation();
+            listProps.onChoose(summary);
+          }}
+        />
+      ) : (
+        <PickerList {...listProps} onCreate={setCreation} />
+      )}
     </Sheet>
   );
 }

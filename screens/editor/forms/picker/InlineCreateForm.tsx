@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Fragment, type ReactElement } from 'react';
 import { FormProvider, useForm, useFormContext } from 'react-hook-form';
 import { ScrollView } from 'react-native';
-import { FilledButton, OutlineButton } from '../../../../components/controls/buttons';
+import { FilledButton } from '../../../../components/controls/buttons';
 import { BottomSpacer } from '../../../../components/layout/BottomBar';
 import { LoadErrorState } from '../../../../components/states/commonStates';
 import { showErrorToast } from '../../../../components/states/toasts';
@@ -13,7 +13,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { selectNow } from '../../../../store/deviceSlice';
 import { editorApi } from '../../../../store/editor/editorApi';
 import { getQueryFailure } from '../../../../store/editor/getQueryFailure';
-import { Column, Inset } from '../../../../theme/primitives';
+import { Inset } from '../../../../theme/primitives';
 import { artistForm, ESSENTIAL_ARTIST_FIELDS } from '../definitions/artistForm';
 import { ESSENTIAL_VENUE_FIELDS, venueForm } from '../definitions/venueForm';
 import { DuplicateWarning } from '../DuplicateWarning';
@@ -25,15 +25,20 @@ import { reportSaveFailure } from '../formErrors';
 
 type CreatableType = 'artist' | 'venue';
 
-interface FormCallbacks {
-  onChoose: (summary: EntitySummary) => void;
-  onCancel: () => void;
+export interface CreationRequest {
+  entityType: CreatableType;
+  name: string;
 }
 
-interface EssentialFormProps<Values extends BaseValues> extends FormCallbacks {
+interface InlineCreateFormProps extends CreationRequest {
+  onChoose: (summary: EntitySummary) => void;
+}
+
+interface EssentialFormProps<Values extends BaseValues> {
   definition: Pick<FormDefinition<CreatableType, Values>, 'entityType' | 'schema'>;
   fields: TextDescriptor<Values>[];
   initialValues: Values;
+  onChoose: InlineCreateFormProps['onChoose'];
 }
 
 function EssentialForm<Values extends BaseValues>({
@@ -41,7 +46,6 @@ function EssentialForm<Values extends BaseValues>({
   fields,
   initialValues,
   onChoose,
-  onCancel,
 }: EssentialFormProps<Values>): ReactElement {
   const form = useForm({ values: initialValues, resolver: zodResolver(schema) });
   const [saveEntity, { data: savedEntity }] = editorApi.useSaveEntityMutation();
@@ -72,14 +76,12 @@ function EssentialForm<Values extends BaseValues>({
           </Fragment>
         ))}
         <ToggleField descriptor={PUBLISHED_FIELD} />
-        <Column $gap={8}>
-          <FilledButton
-            label={`Create ${ENTITY_NOUNS[entityType].singular}`}
-            isBusy={form.formState.isSubmitting}
-            onPress={() => void submitForm()}
-          />
-          <OutlineButton label="Back to the list" color="outline" onPress={onCancel} />
-        </Column>
+
+        <FilledButton
+          label={`Create ${ENTITY_NOUNS[entityType].singular}`}
+          isBusy={form.formState.isSubmitting}
+          onPress={() => void submitForm()}
+        />
       </Inset>
     </FormProvider>
   );
@@ -89,8 +91,8 @@ function EssentialForm<Values extends BaseValues>({
 export function InlineCreateForm({
   entityType,
   name,
-  ...callbacks
-}: FormCallbacks & { entityType: CreatableType; name: string }): ReactElement {
+  onChoose,
+}: InlineCreateFormProps): ReactElement {
   const now = useAppSelector(selectNow);
   const published = useFormContext<BaseValues>().getValues('published');
   const overview = toLoadable(editorApi.useGetEditorOverviewQuery(undefined));
@@ -107,14 +109,14 @@ export function InlineCreateForm({
     <ScrollView keyboardShouldPersistTaps="handled">
       {entityType === 'artist' ? (
         <EssentialForm
-          {...callbacks}
+          onChoose={onChoose}
           definition={artistForm}
           fields={ESSENTIAL_ARTIST_FIELDS}
           initialValues={{ ...artistForm.createValues(context), name, published }}
         />
       ) : (
         <EssentialForm
-          {...callbacks}
+          onChoose={onChoose}
           definition={venueForm}
           fields={ESSENTIAL_VENUE_FIELDS}
           initialValues={{ ...venueForm.createValues(context), name, published }}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { OutlineButton, TextButton } from '../../../../components/controls/buttons';
 import { SearchField } from '../../../../components/inputs/SearchField';
 import { SectionHeader } from '../../../../components/lists/SectionHeader';
-import { Sheet } from '../../../../components/sheets/Sheet';
 import { normalizeSearchText } from '../../../../domain/normalizeSearchText';
 import { formatCount, joinDetails } from '../../../../formatters/text';
 import { AppText } from '../../../../theme/AppText';
@@ -14,7 +13,7 @@ import { FullBleed } from '../../shared/FullBleed';
 import type { RowsDescriptor } from '../fieldDescriptors';
 import { ValueField } from '../fields/ValueField';
 import { EditableRow } from './EditableRow';
-import { PasteForm } from './PasteForm';
+import { PasteSheet } from './PasteSheet';
 import { useRows, type RowState } from './useRows';
 
 /** A longer list gets a search field and renders in pages: a festival day can have 1,300 slots. */
@@ -100,18 +99,16 @@ export function RowsField<Values extends FieldValues>({
         onPress={addRow}
       />
       {paste && (
-        <Sheet title={pasteLabel} isVisible={isPasting} onClose={() => setIsPasting(false)}>
-          <PasteForm
-            {...paste}
-            rowNoun={rowNoun}
-            rowCount={rows.length}
-            maxRowCount={maxRowCount}
-            onSubmit={(pastedRows, mode) => {
-              insertPastedRows(pastedRows, mode);
-              setIsPasting(false);
-            }}
-          />
-        </Sheet>
+        <PasteSheet
+          {...paste}
+          title={pasteLabel}
+          isVisible={isPasting}
+          rowNoun={rowNoun}
+          rowCount={rows.length}
+          maxRowCount={maxRowCount}
+          onSubmit={insertPastedRows}
+          onClose={() => setIsPasting(false)}
+        />
       )}
     </Column>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   useFieldArray,
   useFormContext,
@@ -33,13 +33,22 @@ export function useRows<Values extends FieldValues>(
   descriptor: RowsDescriptor<Values>,
 ): Rows<Values> {
   const { name, rowNoun, getRowFields, summarizeRows, createRow } = descriptor;
-  const { control, getValues, getFieldState } = useFormContext<Values>();
+  const { control, getValues, getFieldState, setFocus } = useFormContext<Values>();
   const fieldArray = useFieldArray<Values>({ control, name });
   const applyEdits = useApplyEdits<Values>();
   const summaries = useWatch({ control, compute: summarizeRows });
   const formState = useFormState({ control, name });
-  const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
+  const [expandedRow, setExpandedRow] = useState<{ index: number; isNew?: boolean } | null>(null);
   const { error } = getFieldState(name, formState);
+
+  // `append` cannot focus a new row: `summaries`, and so its inputs, arrive one render later.
+  const isNewRowRendered = expandedRow?.isNew && expandedRow.index < summaries.length;
+  const focusName = isNewRowRendered ? getRowFields(expandedRow.index)[0]?.name : undefined;
+  useEffect(() => {
+    if (focusName) {
+      setFocus(focusName);
+    }
+  }, [focusName, setFocus]);
 
   function findRowError(index: number): string | undefined {
     return getRowFields(index)
@@ -52,32 +61,30 @@ export function useRows<Values extends FieldValues>(
       ...summary,
       title: summary.title.trim() || `New ${rowNoun}`,
       index,
-      isExpanded: index === expandedIndex,
+      isExpanded: index === expandedRow?.index,
       error: error && findRowError(index),
     })),
     listError: error?.message ?? error?.root?.message,
-    toggleRow: ({ index, isExpanded }) => setExpandedIndex(isExpanded ? null : index),
+    toggleRow: ({ index, isExpanded }) => setExpandedRow(isExpanded ? null : { index }),
     addRow() {
-      fieldArray.append(createRow(getValues()), {
-        focusName: getRowFields(summaries.length)[0]?.name,
-      });
-      setExpandedIndex(summaries.length);
+      fieldArray.append(createRow(getValues()), { shouldFocus: false });
+      setExpandedRow({ index: summaries.length, isNew: true });
     },
     removeRow({ index, title }) {
       const rowValues: FieldArray<Values>[] = getValues(name);
       const removedRows = rowValues.slice(index, index + 1);
-      setExpandedIndex(null);
+      setExpandedRow(null);
       fieldArray.remove(index);
       showToast(`Removed “${title}”`, {
         label: 'Undo',
         onPress() {
-          setExpandedIndex(null);
+          setExpandedRow(null);
           fieldArray.insert(index, removedRows, { shouldFocus: false });
         },
       });
     },
     moveRowUp({ index }) {
-      setExpandedIndex(null);
+      setExpandedRow(null);
       if (descriptor.moveRowUp) {
         applyEdits(descriptor.moveRowUp(getValues(), index));
       } else {
@@ -85,7 +92,7 @@ export function useRows<Values extends FieldValues>(
       }
     },
     insertPastedRows(pastedRows, mode) {
-      setExpandedIndex(null);
+      setExpandedRow(null);
       if (mode === 'append') {
         fieldArray.append(pastedRows, { shouldFocus: false });
       } else {
