@@ -3,16 +3,12 @@ import {
   addWeeks,
   endOfISOWeek,
   endOfMonth,
-  isValid,
   parseISO,
   startOfISOWeek,
   startOfMonth,
 } from 'date-fns';
 import { chunk } from 'es-toolkit';
-import { getLocalDate } from './dates';
-import { listDates, type DateRange } from './showLists';
-
-const CALENDAR_DATE_PATTERN = /^(19|20)\d\d-\d\d-\d\d$/;
+import { getLocalDate, listDates, type DateRange } from './dates';
 
 const PERIOD_FUNCTIONS = {
   week: { getStart: startOfISOWeek, getEnd: endOfISOWeek, addPeriods: addWeeks },
@@ -21,11 +17,6 @@ const PERIOD_FUNCTIONS = {
 
 /** How much of the calendar is visible. Weeks start on Monday. */
 export type CalendarPeriod = keyof typeof PERIOD_FUNCTIONS;
-
-/** Whether `text` is an existing `yyyy-MM-dd` date from 1900 to 2099. */
-export function isCalendarDate(text: string): boolean {
-  return CALENDAR_DATE_PATTERN.test(text) && isValid(parseISO(text));
-}
 
 /** Returns the week or month that contains `date`. */
 export function getPeriodRange(date: string, period: CalendarPeriod): DateRange {

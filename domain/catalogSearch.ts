@@ -17,7 +17,7 @@ interface IndexEntry<Entity> {
   searchText: string;
 }
 
-export interface SearchIndex {
+interface SearchIndex {
   /** Sorted by start time. */
   performances: IndexEntry<Performance>[];
   /** Sorted by `searchText`, as `venues` is. */

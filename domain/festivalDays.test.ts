@@ -1,8 +1,9 @@
 import { buildFestival } from '../test/builders';
 import { buildDays, buildSet, FRIDAY, getInstant, SATURDAY, SUNDAY } from '../test/festivalSets';
+import { listDates } from './dates';
 import {
   getFestivalDate,
-  getFestivalDates,
+  getFestivalPhase,
   getOpeningDate,
   getVenueClockDifference,
   isAfterMidnight,
@@ -11,7 +12,7 @@ import {
 const festival = buildFestival();
 
 test('lists every date of the festival', () => {
-  expect(getFestivalDates(festival)).toEqual([FRIDAY, SATURDAY, SUNDAY]);
+  expect(listDates(festival)).toEqual([FRIDAY, SATURDAY, SUNDAY]);
 });
 
 describe('getFestivalDate', () => {
@@ -65,4 +66,13 @@ test('finds no clock difference between zones with the same offset', () => {
   setTimeZone('Europe/Paris');
 
   expect(getVenueClockDifference(festival, 'Europe/Berlin')).toBe(0);
+});
+
+test.each([
+  ['upcoming', '2027-05-21T05:59:00.000Z'],
+  ['running', '2027-05-21T06:00:00.000Z'],
+  ['running', '2027-05-24T01:00:00.000Z'],
+  ['ended', '2027-05-24T06:00:00.000Z'],
+])('a festival from 21 to 23 May is %s at %s', (expectedPhase, now) => {
+  expect(getFestivalPhase(buildFestival(), 'UTC', now)).toBe(expectedPhase);
 });

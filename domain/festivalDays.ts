@@ -1,13 +1,11 @@
 import { addMinutes, subHours } from 'date-fns';
 import type { Festival, Performance } from '../services/api/types';
-import { getTimePhase } from './performances';
-import { listDates } from './showLists';
-import { getDeviceOffsetMinutes, getZoneOffsetMinutes } from './utcOffsets';
+import { listDates, type DateRange } from './dates';
+import { getTimePhase, type TimePhase, type VenuesById } from './performances';
+import { getClockDifferenceMinutes, getZoneOffsetMinutes } from './utcOffsets';
 
 /** A festival day runs from this hour to the same hour of the next date, in the venue's zone. */
 const DAY_START_HOUR = 6;
-
-type FestivalDates = Pick<Festival, 'startDate' | 'endDate'>;
 
 /** Returns the date of `instant` in `timeZone`, for days that start at `startHour`. */
 function getZonedDate(instant: string, timeZone: string, startHour: number): string {
@@ -15,13 +13,27 @@ function getZonedDate(instant: string, timeZone: string, startHour: number): str
   return subHours(wallClock, startHour).toISOString().slice(0, 10);
 }
 
-export function getFestivalDates(festival: FestivalDates): string[] {
-  return listDates(festival);
+/** Returns `requestedDate`, which can come from a link, if it is a date of `festival`. */
+export function findFestivalDate(festival: DateRange, requestedDate?: string): string | undefined {
+  return listDates(festival).find(date => date === requestedDate);
+}
+
+export function getFestivalTimeZone(festival: Festival, venuesById: VenuesById): string {
+  return venuesById[festival.venueId]?.timeZone ?? 'UTC';
 }
 
 /** Returns the date of the festival day that contains `instant`. */
 export function getFestivalDate(instant: string, timeZone: string): string {
   return getZonedDate(instant, timeZone, DAY_START_HOUR);
+}
+
+/** A festival runs until its last day ends, which is the next morning in `timeZone`. */
+export function getFestivalPhase(festival: Festival, timeZone: string, now: string): TimePhase {
+  const currentDate = getFestivalDate(now, timeZone);
+  if (currentDate < festival.startDate) {
+    return 'upcoming';
+  }
+  return currentDate <= festival.endDate ? 'running' : 'ended';
 }
 
 /** Whether `instant` is past the midnight that ends `festivalDate` at the venue. */
@@ -34,7 +46,7 @@ export function isAfterMidnight(instant: string, festivalDate: string, timeZone:
  * After the festival it is the first day that had sets.
  */
 export function getOpeningDate(
-  festival: FestivalDates,
+  festival: DateRange,
   days: Performance[],
   timeZone: string,
   now: string,
@@ -49,12 +61,10 @@ export function getOpeningDate(
     runningDays.at(-1) ??
     daysWithSets.find(day => (day.festivalDate ?? '') >= currentDate) ??
     daysWithSets[0];
-  const isFestivalRunning = getFestivalDates(festival).includes(currentDate);
-  return openingDay?.festivalDate ?? (isFestivalRunning ? currentDate : festival.startDate);
+  return openingDay?.festivalDate ?? findFestivalDate(festival, currentDate) ?? festival.startDate;
 }
 
 /** Returns the minutes by which the venue's clock is ahead of the device's; negative if behind. */
-export function getVenueClockDifference({ startDate }: FestivalDates, timeZone: string): number {
-  const instant = `${startDate}T12:00:00.000Z`;
-  return getZoneOffsetMinutes(instant, timeZone) - getDeviceOffsetMinutes(instant);
+export function getVenueClockDifference({ startDate }: DateRange, timeZone: string): number {
+  return getClockDifferenceMinutes(`${startDate}T12:00:00.000Z`, timeZone);
 }

@@ -1,6 +1,7 @@
-import type { ArtistSummary, LineupSlot, Performance } from '../services/api/types';
+import type { ArtistSummary, LineupSlot, Performance, Venue } from '../services/api/types';
 
 export type ArtistsById = Record<string, ArtistSummary | undefined>;
+export type VenuesById = Record<string, Venue | undefined>;
 
 export interface TimeRange {
   startAt: string;
@@ -8,6 +9,8 @@ export interface TimeRange {
 }
 
 export type TimePhase = 'upcoming' | 'running' | 'ended';
+
+export type ShowState = TimePhase | 'cancelled';
 
 /** A lineup slot with the performance that owns it. */
 export interface ScheduledSlot extends LineupSlot {
@@ -19,6 +22,18 @@ export function getTimePhase({ startAt, endAt }: TimeRange, now: string): TimePh
     return 'upcoming';
   }
   return now < endAt ? 'running' : 'ended';
+}
+
+export function getShowState(show: Performance, now: string): ShowState {
+  return show.status === 'cancelled' ? 'cancelled' : getTimePhase(show, now);
+}
+
+export function canAttendShow(show: Performance, now: string): boolean {
+  return ['upcoming', 'running'].includes(getShowState(show, now));
+}
+
+export function isBeforeTicketSale({ ticketOpenAt }: Performance, now: string): boolean {
+  return ticketOpenAt !== null && now < ticketOpenAt;
 }
 
 /** The headliner is the artist of the slot that starts last. */

@@ -9,7 +9,7 @@ export interface TargetChange {
   target: TrackedTarget;
 }
 
-export interface Reconciliation {
+interface Reconciliation {
   targetsById: Record<string, TrackedTarget>;
   changes: TargetChange[];
 }

@@ -11,7 +11,7 @@ export interface PlannedReminder extends Reminder {
   stageMove: StageMove | null;
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   /** The earliest pending reminders, as many as the system can hold. */
   reminders: PlannedReminder[];
   obsoleteNotificationIds: string[];

@@ -5,6 +5,7 @@ import {
   type ArtistsById,
   type ScheduledSlot,
   type TimeRange,
+  type VenuesById,
 } from './performances';
 
 /**
@@ -30,7 +31,7 @@ export interface TargetCatalog {
   festivalsById: Record<string, Festival>;
   performancesById: Record<string, Performance>;
   slotsById: Record<string, ScheduledSlot>;
-  venuesById: Record<string, Venue>;
+  venuesById: VenuesById;
 }
 
 export function buildPerformanceTarget(

@@ -1,13 +1,16 @@
-import { compact, range, zip } from 'es-toolkit';
+import { compact, zip } from 'es-toolkit';
 import type { LineupSlot, Performance } from '../services/api/types';
-import { addDaysToDate, compareStrings, countDaysBetween, getStartOfDate } from './dates';
+import {
+  addDaysToDate,
+  compareStrings,
+  getStartBounds,
+  getStartOfDate,
+  type DateRange,
+} from './dates';
 import { getHeadlinerId, getTimePhase, type TimeRange } from './performances';
 
-/** Both ends are inclusive. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
+/** "This week", on Home and in its widget, is this many days after today. */
+export const DAYS_AFTER_TODAY = 6;
 
 export interface Tour {
   /** Undefined for dates without a lineup, which are grouped by title. */
@@ -15,22 +18,6 @@ export interface Tour {
   firstShow: Performance;
   lastShow: Performance;
   shows: Performance[];
-}
-
-export function listDates({ startDate, endDate }: DateRange): string[] {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  return range(dayCount).map(dayIndex => addDaysToDate(startDate, dayIndex));
-}
-
-/** Returns the instants at which the dates begin (inclusive) and end (exclusive) on the device. */
-export function getStartBounds({
-  startDate,
-  endDate,
-}: DateRange): Record<'minStartAt' | 'maxStartAt', string> {
-  return {
-    minStartAt: getStartOfDate(startDate),
-    maxStartAt: getStartOfDate(addDaysToDate(endDate, 1)),
-  };
 }
 
 /** Returns the shows that start within `dateRange`. It compares strings, and parses no show's time. */

@@ -12,7 +12,7 @@ export interface GridMetrics {
   minLaneWidth: number;
 }
 
-export interface HorizontalRange {
+interface HorizontalRange {
   left: number;
   width: number;
 }

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { partition, sortBy, union } from 'es-toolkit';
 import type { Festival, LineupSlot, Performance } from '../services/api/types';
 import { normalizeSearchText } from './normalizeSearchText';
 import type { ArtistsById } from './performances';
@@ -31,16 +31,20 @@ export interface SearchableSet {
 }
 
 /** Returns the festival's stages, then any other that a slot names, then UNASSIGNED_STAGE if used. */
-export function getStages({ festival, days }: FestivalTimetable): string[] {
+function getStages({ festival, days }: FestivalTimetable): string[] {
   const slotStages = days.flatMap(day => day.lineup.map(getSlotStage));
-  const stages = [...new Set([...festival.stages, ...slotStages])];
-  return stages.sort(
-    (first, second) => Number(first === UNASSIGNED_STAGE) - Number(second === UNASSIGNED_STAGE),
-  );
+  const stages = union(festival.stages, slotStages);
+  const [namedStages, unassignedStages] = partition(stages, stage => stage !== UNASSIGNED_STAGE);
+  return [...namedStages, ...unassignedStages];
 }
 
 export function getSlotStage(slot: LineupSlot): string {
   return slot.stage ?? UNASSIGNED_STAGE;
+}
+
+/** Returns the index of the slot's stage in `festival.stages`, or -1. */
+export function getStageIndex(festival: Festival, slot: LineupSlot): number {
+  return festival.stages.indexOf(getSlotStage(slot));
 }
 
 export function findDay(days: Performance[], date: string): Performance | undefined {

@@ -22,7 +22,7 @@ export interface TextBox {
   maxFontSize: number;
 }
 
-export interface ListLimits {
+interface ListLimits {
   maxSingleColumnCount: number;
   maxItemCount: number;
 }

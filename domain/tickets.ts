@@ -1,15 +1,20 @@
 import { orderBy, partition, sortBy } from 'es-toolkit';
-import type { Performance, Ticket, Venue } from '../services/api/types';
-import { getPerformanceArtworkUrl, type ArtistsById, type TimeRange } from './performances';
+import type { Performance, Ticket } from '../services/api/types';
+import {
+  getPerformanceArtworkUrl,
+  type ArtistsById,
+  type TimeRange,
+  type VenuesById,
+} from './performances';
 
 /** The fields of a ticket that describe its performance. */
 export type TicketShow = Pick<Ticket, 'performanceId' | 'performance'>;
 
 export type TicketPeriod = 'upcoming' | 'past';
 
-export interface TicketShowSources {
+interface TicketShowSources {
   artistsById: ArtistsById;
-  venuesById: Record<string, Venue | undefined>;
+  venuesById: VenuesById;
 }
 
 /** Summarizes a published `performance` as the server does for a ticket. */

@@ -35,3 +35,8 @@ export function getZoneOffsetMinutes(instant: string, timeZone: string): number 
     return getDeviceOffsetMinutes(instant);
   }
 }
+
+/** Returns the minutes by which `timeZone` is ahead of the device at `instant`; negative if behind. */
+export function getClockDifferenceMinutes(instant: string, timeZone: string): number {
+  return getZoneOffsetMinutes(instant, timeZone) - getDeviceOffsetMinutes(instant);
+}

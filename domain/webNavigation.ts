@@ -4,7 +4,7 @@
 /** `link` is a catalog link or a deep link. The others are requests of a page that is open. */
 export type NavigationSource = 'link' | 'topFrame' | 'subframe' | 'newWindow';
 
-export type NavigationDecision =
+type NavigationDecision =
   | { action: 'load'; url: string }
   /** Cancels the request and loads `url` instead. */
   | { action: 'redirect'; url: string }

@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { once } from 'es-toolkit';
-import { countDaysBetween, getLocalDate } from '../domain/dates';
+import { countDaysBetween, getDayOfMonth, getLocalDate } from '../domain/dates';
 import type { TimeRange } from '../domain/performances';
 
 const EVENING_START_HOUR = 17;
@@ -44,10 +44,6 @@ export const formatWeekdayDayMonth = createDateFormatter({
   month: 'short',
 });
 
-function getDayOfMonth(date: string): number {
-  return new Date(date).getUTCDate();
-}
-
 /** Whether `date` is near enough to `today` to be understood without its year. */
 export function isYearImplied(date: string, today: string): boolean {
   return date.slice(0, 4) === today.slice(0, 4) || Math.abs(countDaysBetween(today, date)) <= 120;
@@ -85,6 +81,16 @@ export function formatTimeRange({ startAt, endAt }: TimeRange): string {
   return `${formatTime(startAt)}–${formatTime(endAt)}`;
 }
 
+/** `Fri 14 May`, or `14 May 2019` in a distant year. It stays true when it is read on a later day. */
+export function formatAbsoluteDate(date: string, today: string): string {
+  return isYearImplied(date, today) ? formatWeekdayDayMonth(date) : formatFullDate(date);
+}
+
+/** The date of `instant` on the device, as `formatAbsoluteDate`. */
+export function formatAbsoluteDay(instant: string, today: string): string {
+  return formatAbsoluteDate(getLocalDate(instant), today);
+}
+
 /** `Today`, `Tomorrow` or `Yesterday`; else `formatNearDate`, or `14 May 2019` in a distant year. */
 export function formatRelativeDate(
   date: string,
@@ -100,8 +106,14 @@ export function isTonight(instant: string, today: string): boolean {
 }
 
 /** The day of a show that starts at `instant`: `Tonight`, or as `formatRelativeDate`. */
-export function formatEventDay(instant: string, today: string): string {
-  return isTonight(instant, today) ? 'Tonight' : formatRelativeDate(getLocalDate(instant), today);
+export function formatEventDay(
+  instant: string,
+  today: string,
+  formatNearDate = formatWeekdayDayMonth,
+): string {
+  return isTonight(instant, today)
+    ? 'Tonight'
+    : formatRelativeDate(getLocalDate(instant), today, formatNearDate);
 }
 
 /** `45 min`, `2 hr` or `1 hr 5 min` */
@@ -112,6 +124,11 @@ export function formatMinutes(totalMinutes: number): string {
     return `${minutes} min`;
   }
   return minutes === 0 ? `${hours} hr` : `${hours} hr ${minutes} min`;
+}
+
+/** `9 hr ahead`, or `30 min behind` for negative `minutes`. */
+export function formatClockDifference(minutes: number): string {
+  return `${formatMinutes(Math.abs(minutes))} ${minutes > 0 ? 'ahead' : 'behind'}`;
 }
 
 /** `In 45 min` */

@@ -1,6 +1,7 @@
 import { getLocalDate } from '../domain/dates';
 import type { PlannedReminder } from '../domain/reminderPlan';
 import { getTargetUrl, type ScheduleTarget } from '../domain/scheduleTargets';
+import type { LeadMin } from '../services/api/types';
 import type {
   DeniedReminderPermission,
   ScheduledNotification,
@@ -22,6 +23,10 @@ export const PERMISSION_EXPLANATIONS: Record<
     message: 'Allow “Alarms & reminders” for Sidestage, or they can arrive up to an hour late.',
   },
 };
+
+export function formatLeadTime(leadMin: LeadMin): string {
+  return `${leadMin} minutes before`;
+}
 
 /** `at 19:30` for an `instant` on `today`, else `on Fri 21 May at 19:30`. */
 export function formatAtTime(instant: string, today: string): string {

@@ -4,7 +4,9 @@ import {
   getPerformanceArtworkUrl,
   type ArtistsById,
   type ScheduledSlot,
+  type VenuesById,
 } from '../domain/performances';
+import { getStageIndex } from '../domain/stageLineups';
 import type {
   Album,
   ArtistSummary,
@@ -12,11 +14,15 @@ import type {
   LineupSlot,
   Performance,
   Setlist,
-  Venue,
 } from '../services/api/types';
-import { formatAbsoluteDate, formatAbsoluteDay } from './absoluteDates';
 import { RELEASE_TYPE_LABELS } from './albums';
-import { formatDateRange, formatFullDate, formatTime } from './dates';
+import {
+  formatAbsoluteDate,
+  formatAbsoluteDay,
+  formatDateRange,
+  formatFullDate,
+  formatTime,
+} from './dates';
 import { formatCount, joinDetails } from './text';
 
 /** About three lines of a story's detail text. */
@@ -24,7 +30,7 @@ const MAX_BILL_LENGTH = 110;
 
 export interface StoryContext {
   artistsById: ArtistsById;
-  venuesById: Record<string, Venue | undefined>;
+  venuesById: VenuesById;
   today: string;
 }
 
@@ -118,10 +124,10 @@ export function buildFestivalStory(
   days: Performance[],
   { artistsById, venuesById }: StoryContext,
 ): PosterStory {
-  const { name, startDate, endDate, stages, venueId } = festival;
+  const { name, startDate, endDate, venueId } = festival;
   // Each day ranks its first stage's last set highest, so that every day's headliner leads the bill.
   const rankedSlots = days.flatMap(day =>
-    orderBy(day.lineup, [slot => stages.indexOf(slot.stage ?? ''), 'startAt'], ['asc', 'desc']).map(
+    orderBy(day.lineup, [slot => getStageIndex(festival, slot), 'startAt'], ['asc', 'desc']).map(
       (slot, rank) => ({ ...slot, rank }),
     ),
   );
@@ -189,7 +195,7 @@ export function buildTimetableStory(
     picks: pickedSlots.map(slot => ({
       slot,
       artistName: artistsById[slot.artistId]?.name ?? '',
-      stageIndex: festival.stages.indexOf(slot.stage ?? ''),
+      stageIndex: getStageIndex(festival, slot),
     })),
   };
 }

@@ -41,7 +41,9 @@ function describeMove({ previousTarget, target }: TargetChange, now: string): No
     sentences.push('That’s too soon for your reminder.');
   } else if (target.leadMin && target.startAt !== previousTarget.startAt) {
     const fireAt = getFireAt(target, target.leadMin);
-    sentences.push(...(fireAt > now ? [`Your reminder moved to ${formatTime(fireAt)}.`] : []));
+    if (fireAt > now) {
+      sentences.push(`Your reminder moved to ${formatTime(fireAt)}.`);
+    }
   }
   return { title: `${target.title} has moved`, message: sentences.join(' ') };
 }

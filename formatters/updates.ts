@@ -1,8 +1,7 @@
 import { differenceInMinutes } from 'date-fns';
 import { countDaysBetween, getLocalDate } from '../domain/dates';
 import type { Update } from '../domain/updates';
-import { formatAbsoluteDay } from './absoluteDates';
-import { formatEventDay, formatTime } from './dates';
+import { formatAbsoluteDay, formatEventDay, formatTime } from './dates';
 import { formatCount, joinDetails } from './text';
 
 const MAX_SHOWN_UNREAD_COUNT = 99;

@@ -22,6 +22,10 @@ export interface Clock {
   onTick: Subscribe;
 }
 
+export function getCurrentInstant(clock: Clock): string {
+  return new Date(clock.getNow()).toISOString();
+}
+
 export interface SystemActions {
   copyText: (text: string) => Promise<void>;
   hideLaunchScreen: () => Promise<void>;

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import type { TimePhase } from '../../domain/performances';
 import { formatDaysUntil } from '../../formatters/dates';
-import { formatEventDates } from '../../formatters/shows';
+import { formatEventDates } from '../../formatters/performances';
 import { formatCount, joinDetails } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { getVenueClockDifference } from '../../domain/festivalDays';
-import { formatMinutes } from '../../formatters/dates';
+import { formatClockDifference } from '../../formatters/dates';
 import { useVenue } from '../../hooks/useEntities';
 import type { Festival } from '../../services/api/types';
 import { AppText } from '../../theme/AppText';
@@ -18,13 +18,11 @@ export function TimeZoneNote({ festival }: { festival: Festival }): ReactElement
     return null;
   }
 
-  const difference = formatMinutes(Math.abs(differenceMinutes));
-  const direction = differenceMinutes > 0 ? 'ahead' : 'behind';
   return (
     <Container $gap={8}>
       <Icon name="earth" size={18} color="textSecondary" />
       <AppText variant="caption" color="textSecondary">
-        {`Times are in your time zone. The festival is ${difference} ${direction}.`}
+        {`Times are in your time zone. The festival is ${formatClockDifference(differenceMinutes)}.`}
       </AppText>
     </Container>
   );

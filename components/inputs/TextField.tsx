@@ -3,7 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { Field, type FieldProps } from './Field';
 import { FramedInput, type FramedInputProps } from './FramedInput';
 
-export type TextFieldProps = FieldProps & Omit<FramedInputProps, 'hasError'>;
+type TextFieldProps = FieldProps & Omit<FramedInputProps, 'hasError'>;
 
 export function TextField({ label, error, hint, ...inputProps }: TextFieldProps): ReactElement {
   return (

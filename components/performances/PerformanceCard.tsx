@@ -1,8 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { canAttendShow } from '../../domain/showStates';
-import { formatEventDay, formatTime } from '../../formatters/dates';
-import { PERFORMANCE_TYPE_LABELS } from '../../formatters/performances';
-import { formatFirstPrice } from '../../formatters/shows';
+import { canAttendShow } from '../../domain/performances';
+import { formatTime } from '../../formatters/dates';
+import {
+  formatFirstPrice,
+  formatShowStart,
+  PERFORMANCE_TYPE_LABELS,
+} from '../../formatters/performances';
 import { joinDetails } from '../../formatters/text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
@@ -42,7 +45,7 @@ export const PerformanceCard = memo(function PerformanceCard({
       overline={
         isDayKnown
           ? joinDetails(formatTime(startAt), PERFORMANCE_TYPE_LABELS[type])
-          : joinDetails(formatEventDay(startAt, today), formatTime(startAt))
+          : formatShowStart(performance, today)
       }
       subtitle={joinDetails(venueName, formatFirstPrice(priceText))}
       maxTitleLineCount={isDayKnown ? 1 : 2}

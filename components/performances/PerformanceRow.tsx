@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { formatEventDay, formatTime } from '../../formatters/dates';
-import { PERFORMANCE_TYPE_LABELS } from '../../formatters/performances';
-import { formatFirstPrice } from '../../formatters/shows';
+import { formatFirstPrice, PERFORMANCE_TYPE_LABELS } from '../../formatters/performances';
 import { joinDetails } from '../../formatters/text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';

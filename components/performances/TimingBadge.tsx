@@ -1,6 +1,6 @@
 import { differenceInHours } from 'date-fns';
 import type { ReactElement } from 'react';
-import { getShowState } from '../../domain/showStates';
+import { getShowState } from '../../domain/performances';
 import { formatTimeUntil } from '../../formatters/dates';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectHasCatalog } from '../../store/catalog/catalogSelectors';
-import { selectUser } from '../../store/member/memberSelectors';
-import { openSignInPrompt } from '../../store/session/signInPromptSlice';
+import { selectIsMember } from '../../store/member/memberSelectors';
+import { GUEST_PROMPT, openSignInPrompt } from '../../store/session/signInPromptSlice';
 import { requestSync, selectHasSyncFailed, selectIsSyncing } from '../../store/sync/syncSlice';
 import type { IconName } from '../controls/Icon';
 import { MessageState } from './MessageState';
@@ -71,7 +71,7 @@ interface MemberGateProps extends PropsWithChildren {
 /** Renders `children` for a member, and a sign-in prompt for a guest. */
 export function MemberGate({ children, ...guestState }: MemberGateProps): ReactNode {
   const dispatch = useAppDispatch();
-  const isMember = useAppSelector(state => selectUser(state) !== null);
+  const isMember = useAppSelector(selectIsMember);
   if (isMember) {
     return children;
   }
@@ -80,7 +80,7 @@ export function MemberGate({ children, ...guestState }: MemberGateProps): ReactN
       {...guestState}
       action={{
         label: 'Sign in',
-        onPress: () => dispatch(openSignInPrompt({ title: 'Sign in to Sidestage' })),
+        onPress: () => dispatch(openSignInPrompt(GUEST_PROMPT)),
       }}
     />
   );

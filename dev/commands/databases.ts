@@ -13,7 +13,7 @@ type DatabaseAction =
   | 'grant-editor'
   | 'clear';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   databaseUrl: string;
   drop: () => Promise<void>;
 }

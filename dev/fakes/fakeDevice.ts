@@ -3,7 +3,7 @@ import type { PushMessage } from '../../services/pushGateway';
 import type { ReminderPermission, ScheduledNotification } from '../../services/reminderScheduler';
 import type { Subscribe } from '../../services/system';
 
-export interface DeliveredNotification {
+interface DeliveredNotification {
   id: string;
   title: string;
   body: string;
@@ -29,7 +29,7 @@ export interface FakeDeviceState {
   widgetSnapshotJson: string | null;
 }
 
-export interface Emitter<Event = void> {
+interface Emitter<Event = void> {
   subscribe: Subscribe<Event>;
   emit: (event: Event) => void;
 }

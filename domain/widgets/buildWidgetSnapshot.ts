@@ -1,6 +1,12 @@
 import { isEqual, mapValues, uniq } from 'es-toolkit';
-import { addDaysToDate, getLocalDate, getStartOfDate } from '../dates';
-import { getStartBounds, listDates, type DateRange } from '../showLists';
+import {
+  addDaysToDate,
+  getLocalDate,
+  getStartBounds,
+  getStartOfDate,
+  listDates,
+  type DateRange,
+} from '../dates';
 import { getDeviceOffsetMinutes } from '../utcOffsets';
 import {
   createFestivalsSchedule,

@@ -1,18 +1,23 @@
 import { chunk, compact, memoize, range, uniq } from 'es-toolkit';
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import { formatShortMonth, formatTime, formatWeekday } from '../../formatters/dates';
-import { formatEventDates } from '../../formatters/shows';
+import { formatEventDates } from '../../formatters/performances';
 import { formatCount, joinDetails } from '../../formatters/text';
 import type { Festival, Performance } from '../../services/api/types';
-import { addDaysToDate, countDaysBetween, getLocalDate } from '../dates';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  getDayOfMonth,
+  getLocalDate,
+  getStartBounds,
+} from '../dates';
 import { DEEP_LINK_PREFIX } from '../deepLinks';
-import { getStartBounds, takeShowsAcrossDays } from '../showLists';
+import { DAYS_AFTER_TODAY, takeShowsAcrossDays } from '../showLists';
 import type { WidgetRow } from './snapshotFormat';
 import { addEmptyMessage, type WidgetSchedule, type WidgetSources } from './widgetSchedule';
 
 const SHOW_ROW_COUNT = 3;
 const FESTIVAL_ROW_COUNT = 2;
-const DAYS_AFTER_TODAY = 6;
 const MAX_CHANGES_PER_DAY = 12;
 
 /** Returns the shows that start on `date` and are not cancelled. */
@@ -99,7 +104,7 @@ function buildFestivalRow(festival: Festival, today: string): WidgetRow {
     detail: formatEventDates(festival, today),
     url: `${DEEP_LINK_PREFIX}festivals/${festival.id}`,
     tileMonth: formatShortMonth(festival.startDate),
-    tileDay: String(new Date(festival.startDate).getUTCDate()),
+    tileDay: String(getDayOfMonth(festival.startDate)),
   };
 }
 

@@ -1,5 +1,5 @@
 import { subHours, subMinutes } from 'date-fns';
-import { formatDayMonth, formatRelativeDate, formatTime, isTonight } from '../../formatters/dates';
+import { formatDayMonth, formatEventDay, formatTime } from '../../formatters/dates';
 import { joinDetails } from '../../formatters/text';
 import type { Ticket } from '../../services/api/types';
 import { getLocalDate } from '../dates';
@@ -18,10 +18,7 @@ const CLOCK_LABEL_LEAD_HOURS = 6;
 
 /** `Tonight`, `Today`, `Tomorrow` or `21 May` */
 function formatStartDay(startAt: string, instant: string): string {
-  const today = getLocalDate(instant);
-  return isTonight(startAt, today)
-    ? 'Tonight'
-    : formatRelativeDate(getLocalDate(startAt), today, formatDayMonth);
+  return formatEventDay(startAt, getLocalDate(instant), formatDayMonth);
 }
 
 function buildTicketRow({ performance, seatText }: Ticket, instant: string): WidgetRow {

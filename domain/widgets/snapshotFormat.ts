@@ -3,7 +3,7 @@
 /** Widgets treat a snapshot of any other version as outdated. */
 export const SNAPSHOT_VERSION = 1;
 
-export type WidgetKind = 'today' | 'week' | 'tickets' | 'timetable' | 'festivals';
+type WidgetKind = 'today' | 'week' | 'tickets' | 'timetable' | 'festivals';
 
 export interface WidgetRow {
   /** When the event is: `19:30`, `Sat`, `Tonight` or `7 days`. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../formatters/text';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsSessionExpired } from '../../store/session/sessionSlice';
-import { openSignInPrompt } from '../../store/session/signInPromptSlice';
+import { EXPIRED_SESSION_PROMPT, openSignInPrompt } from '../../store/session/signInPromptSlice';
 import { selectQueuedWrites } from '../../store/writeQueue/writeQueueSlice';
 import { WarningCard } from './WarningCard';
 
@@ -24,7 +24,7 @@ export function SessionExpiredCard(): ReactElement | null {
       }
       action={{
         label: 'Sign in again',
-        onPress: () => dispatch(openSignInPrompt({ title: 'Sign in again' })),
+        onPress: () => dispatch(openSignInPrompt(EXPIRED_SESSION_PROMPT)),
       }}
     />
   );

@@ -7,7 +7,7 @@ import { MenuRow } from '../../components/lists/MenuRow';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectUser } from '../../store/member/memberSelectors';
-import { openSignInPrompt } from '../../store/session/signInPromptSlice';
+import { GUEST_PROMPT, openSignInPrompt } from '../../store/session/signInPromptSlice';
 import { AppText } from '../../theme/AppText';
 import { Inset, Screen } from '../../theme/primitives';
 import { SessionExpiredCard } from './SessionExpiredCard';
@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactElement {
               icon="account-circle-outline"
               title="Sign in"
               subtitle="For notifications and reminders"
-              onPress={() => dispatch(openSignInPrompt({ title: 'Sign in to Sidestage' }))}
+              onPress={() => dispatch(openSignInPrompt(GUEST_PROMPT))}
             />
           </Inset>
         )}

@@ -9,9 +9,9 @@ import { RowsSkeleton } from '../../components/states/skeletons';
 import {
   addPeriodsToDate,
   getPeriodRange,
-  isCalendarDate,
   type CalendarPeriod,
 } from '../../domain/calendarPeriods';
+import { isCalendarDate } from '../../domain/dates';
 import { PERFORMANCE_TYPE_LABELS } from '../../formatters/performances';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/routeParams';

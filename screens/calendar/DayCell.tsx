@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Touchable } from '../../components/controls/Touchable';
+import { getDayOfMonth } from '../../domain/dates';
 import { formatWeekday, formatWeekdayDayMonth } from '../../formatters/dates';
 import { joinDetails } from '../../formatters/text';
 import { AppText } from '../../theme/AppText';
@@ -67,7 +68,7 @@ export function DayCell({
         color={isSelected ? 'onAccent' : unselectedColor}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </AppText>
       <Dot $color={isSelected ? 'onAccent' : 'accent'} $isVisible={hasShows} />
     </Cell>

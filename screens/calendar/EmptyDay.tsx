@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ButtonAction } from '../../components/controls/buttons';
 import { MessageState } from '../../components/states/MessageState';
 import { getLocalDate } from '../../domain/dates';
-import { formatShowDate } from '../../formatters/shows';
+import { formatAbsoluteDate } from '../../formatters/dates';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
 import { selectToday } from '../../store/deviceSlice';
@@ -34,7 +34,7 @@ export function EmptyDay({ date, type, onSelectDate, onClearType }: DayShowsProp
     if (nextShow) {
       const nextDate = getLocalDate(nextShow.startAt);
       return {
-        label: `Go to ${formatShowDate(nextDate, today)}`,
+        label: `Go to ${formatAbsoluteDate(nextDate, today)}`,
         onPress: () => onSelectDate(nextDate),
       };
     }

@@ -1,19 +1,17 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
+import { getStartBounds, type DateRange } from '../../domain/dates';
 import {
   filterByVenue,
   filterShowsByType,
   filterShowsInRange,
-  getStartBounds,
   sortShows,
-  type DateRange,
 } from '../../domain/showLists';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
 import { catalogApi } from '../../store/api/catalogApi';
-import { selectPerformances } from '../../store/catalog/catalogSelectors';
-import { selectLastUnsyncedDate } from '../../store/shows/calendarSelectors';
+import { selectLastUnsyncedDate, selectPerformances } from '../../store/catalog/catalogSelectors';
 import { selectCityVenueIds } from '../../store/shows/citySelectors';
 
 /** Null means every type. */

@@ -1,17 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
-import {
-  filterByVenue,
-  filterShowsByType,
-  findNextShow,
-  getStartBounds,
-} from '../../domain/showLists';
+import { getStartBounds } from '../../domain/dates';
+import { filterByVenue, filterShowsByType, findNextShow } from '../../domain/showLists';
 import { usePages } from '../../hooks/usePages';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
 import { catalogApi } from '../../store/api/catalogApi';
-import { selectPerformances } from '../../store/catalog/catalogSelectors';
-import { selectLastUnsyncedDate } from '../../store/shows/calendarSelectors';
+import { selectLastUnsyncedDate, selectPerformances } from '../../store/catalog/catalogSelectors';
 import { selectCityVenueIds } from '../../store/shows/citySelectors';
 import type { TypeFilter } from './useCalendarShows';
 

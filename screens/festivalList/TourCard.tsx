@@ -9,7 +9,7 @@ import { usePerformanceSummary } from '../../components/performances/usePerforma
 import { getLocalDate } from '../../domain/dates';
 import type { Tour } from '../../domain/showLists';
 import { formatEventDay } from '../../formatters/dates';
-import { formatEventDates } from '../../formatters/shows';
+import { formatEventDates } from '../../formatters/performances';
 import { formatCount } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';

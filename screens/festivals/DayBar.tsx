@@ -4,7 +4,7 @@ import { Badge } from '../../components/controls/Badge';
 import { TextButton } from '../../components/controls/buttons';
 import { FestivalDayChips } from '../../components/festivals/FestivalDayChips';
 import { TimeZoneNote } from '../../components/festivals/TimeZoneNote';
-import { getFestivalDates } from '../../domain/festivalDays';
+import { listDates } from '../../domain/dates';
 import { formatWeekdayDay } from '../../formatters/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { SCREEN_MARGIN } from '../../theme/metrics';
@@ -26,11 +26,7 @@ export function DayBar({ day, onDateChange }: DayBarProps): ReactElement {
     <>
       <Row>
         <Fill>
-          <FestivalDayChips
-            dates={getFestivalDates(festival)}
-            value={date}
-            onChange={onDateChange}
-          />
+          <FestivalDayChips dates={listDates(festival)} value={date} onChange={onDateChange} />
         </Fill>
         {performance && (
           <DayLink

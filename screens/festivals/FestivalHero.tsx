@@ -6,7 +6,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { Gradient } from '../../components/artwork/Gradient';
 import { HeroArtwork } from '../../components/artwork/HeroArtwork';
 import { Touchable } from '../../components/controls/Touchable';
-import { formatDateRange, isYearImplied } from '../../formatters/dates';
+import { formatEventDates } from '../../formatters/performances';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Festival } from '../../services/api/types';
@@ -46,10 +46,9 @@ export const FestivalHero = memo(function FestivalHero({
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const { height } = useHeroSize();
-  const { id, name, startDate, endDate, venueId, posterUrl } = festival;
+  const { id, name, venueId, posterUrl } = festival;
   const venueName = useAppSelector(state => selectVenuesById(state)[venueId]?.name);
   const today = useAppSelector(selectToday);
-  const yearSuffix = isYearImplied(endDate, today) ? '' : ` ${endDate.slice(0, 4)}`;
 
   return (
     <View style={[styles.container, { height }]}>
@@ -80,7 +79,7 @@ export const FestivalHero = memo(function FestivalHero({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.dates}
         >
-          {`${formatDateRange(startDate, endDate)}${yearSuffix}${venueName ? ' ·' : ''}`}
+          {`${formatEventDates(festival, today)}${venueName ? ' ·' : ''}`}
         </AppText>
         {venueName ? (
           <VenueLink role="link" onPress={() => navigation.navigate('Venue', { venueId })}>

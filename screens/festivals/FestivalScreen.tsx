@@ -11,7 +11,7 @@ import { formatCount, joinDetails } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { selectFestivalPickCount } from '../../store/festivals/setSelectors';
+import { selectFestivalPickCount } from '../../store/timetable/timetableSelectors';
 import { Divider, Fill, Row, Screen } from '../../theme/primitives';
 import { DayBar } from './DayBar';
 import { FestivalHero, useHeroSize } from './FestivalHero';

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { formatTime } from '../../formatters/dates';
 import type { LineupSlot } from '../../services/api/types';
-import type { SetState } from '../../store/festivals/setSelectors';
+import type { SetState } from '../../store/timetable/setSelectors';
 
 export const PHASE_LABELS = {
   upcoming: null,

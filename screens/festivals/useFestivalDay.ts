@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
-import { getFestivalDates, getOpeningDate } from '../../domain/festivalDays';
+import { findFestivalDate, getOpeningDate } from '../../domain/festivalDays';
 import {
   buildStageLineups,
   findDay,
@@ -28,7 +28,7 @@ const selectOpeningDate = createSelector(
 
 /** Returns the day of `requestedDate`, or the opening day if the festival has no such date. */
 export function useFestivalDay(timetable: FestivalTimetable, requestedDate?: string): FestivalDay {
-  const validDate = getFestivalDates(timetable.festival).find(date => date === requestedDate);
+  const validDate = findFestivalDate(timetable.festival, requestedDate);
   const date = useAppSelector(state => validDate ?? selectOpeningDate(state, timetable));
 
   return useMemo(() => {

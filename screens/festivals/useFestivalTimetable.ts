@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
+import { getFestivalTimeZone } from '../../domain/festivalDays';
 import type { FestivalTimetable } from '../../domain/stageLineups';
 import { toLoadable, useFestival, type Loadable } from '../../hooks/useEntities';
 import { useAppSelector } from '../../hooks/useStore';
@@ -21,20 +22,29 @@ function selectStartsBeforeSyncWindow(state: RootState, festival: Festival): boo
 export function useFestivalTimetable(festivalId: string): Loadable<FestivalTimetable> {
   const loadableFestival = useFestival(festivalId);
   const festival = loadableFestival.status === 'ready' ? loadableFestival.entity : undefined;
-  const venue = useAppSelector(state => festival && selectVenuesById(state)[festival.venueId]);
+  const timeZone = useAppSelector(
+    state => festival && getFestivalTimeZone(festival, selectVenuesById(state)),
+  );
   const syncedDays = useAppSelector(
     state => festival && selectDaysByFestivalId(state)[festival.id],
     shallowEqual,
   );
-  const isOld = useAppSelector(state => festival && selectStartsBeforeSyncWindow(state, festival));
-  const query = catalogApi.useGetAllPerformancesQuery({ festivalId }, { skip: !isOld });
+  const isBeforeSyncWindow = useAppSelector(
+    state => festival && selectStartsBeforeSyncWindow(state, festival),
+  );
+  const query = catalogApi.useGetAllPerformancesQuery(
+    { festivalId },
+    { skip: !isBeforeSyncWindow },
+  );
   const fetchedDays = query.currentData;
-  const timeZone = venue?.timeZone ?? 'UTC';
 
   const timetable = useMemo(() => {
-    const days = isOld ? (fetchedDays ?? syncedDays) : (syncedDays ?? []);
-    return festival && days && { festival, days: sortBy(days, ['startAt']), timeZone };
-  }, [festival, fetchedDays, isOld, syncedDays, timeZone]);
+    const days = isBeforeSyncWindow ? (fetchedDays ?? syncedDays) : (syncedDays ?? []);
+    if (!festival || !timeZone || !days) {
+      return undefined;
+    }
+    return { festival, days: sortBy(days, ['startAt']), timeZone };
+  }, [festival, fetchedDays, isBeforeSyncWindow, syncedDays, timeZone]);
 
   return loadableFestival.status === 'ready'
     ? toLoadable({ ...query, currentData: timetable })

@@ -5,7 +5,7 @@ import { Artwork } from '../../components/artwork/Artwork';
 import { FilledButton } from '../../components/controls/buttons';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectRecentAlbums } from '../../store/albums/albumSelectors';
-import { openSignInPrompt } from '../../store/session/signInPromptSlice';
+import { GUEST_PROMPT, openSignInPrompt } from '../../store/session/signInPromptSlice';
 import { AppText } from '../../theme/AppText';
 import { Card, Column, Fill, Row } from '../../theme/primitives';
 
@@ -42,10 +42,7 @@ export function GuestCard(): ReactElement {
             Save artists and shows, plan your festival days, and know when a time changes.
           </AppText>
         </Column>
-        <FilledButton
-          label="Sign in"
-          onPress={() => dispatch(openSignInPrompt({ title: 'Sign in to Sidestage' }))}
-        />
+        <FilledButton label="Sign in" onPress={() => dispatch(openSignInPrompt(GUEST_PROMPT))} />
       </Body>
     </Container>
   );

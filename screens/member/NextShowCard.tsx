@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Artwork } from '../../components/artwork/Artwork';
 import { Icon } from '../../components/controls/Icon';
 import { Touchable } from '../../components/controls/Touchable';
-import { formatShowStart } from '../../formatters/memberData';
+import { formatShowStart } from '../../formatters/performances';
 import { joinDetails } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';

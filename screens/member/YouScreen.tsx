@@ -8,12 +8,12 @@ import { MenuRow } from '../../components/lists/MenuRow';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { NoticeList } from '../../components/states/NoticeList';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
-import { formatFavoriteCounts } from '../../formatters/memberData';
+import { formatFavoriteCounts } from '../../formatters/favorites';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFavoriteCounts } from '../../store/account/favoriteSelectors';
 import { selectTicketsByPeriod } from '../../store/account/ticketSelectors';
-import { selectUser } from '../../store/member/memberSelectors';
+import { selectIsMember } from '../../store/member/memberSelectors';
 import { Column, Inset, Screen } from '../../theme/primitives';
 import { SessionExpiredCard } from '../account/SessionExpiredCard';
 import { EditorMenuRow } from '../editor/EditorMenuRow';
@@ -25,7 +25,7 @@ import { NextShowCard } from './NextShowCard';
 
 export function YouScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const isMember = useAppSelector(state => selectUser(state) !== null);
+  const isMember = useAppSelector(selectIsMember);
   const favoriteCounts = useAppSelector(selectFavoriteCounts);
   const ticketCount = useAppSelector(state => selectTicketsByPeriod(state).upcoming.length);
   const scrollRef = useRef<ScrollView>(null);

@@ -3,7 +3,8 @@ import { Artwork } from '../../components/artwork/Artwork';
 import { MediaRow } from '../../components/lists/MediaRow';
 import { showErrorToast } from '../../components/states/toasts';
 import { getAlbumArtistNames } from '../../domain/albums';
-import { formatDateRange, formatEventDay, formatTime } from '../../formatters/dates';
+import { formatDateRange } from '../../formatters/dates';
+import { formatShowStart } from '../../formatters/performances';
 import { joinDetails } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
@@ -34,11 +35,11 @@ const TYPE_LABELS: Record<EntityType, string> = {
 function selectEntityDetails(state: RootState, id: string): string {
   const album = selectAlbumsById(state)[id];
   const festival = selectFestivalsById(state)[id];
-  const startAt = selectPerformancesById(state)[id]?.startAt;
+  const performance = selectPerformancesById(state)[id];
   return joinDetails(
     album && getAlbumArtistNames(album, selectArtistsById(state)),
     festival && formatDateRange(festival.startDate, festival.endDate),
-    startAt && joinDetails(formatEventDay(startAt, selectToday(state)), formatTime(startAt)),
+    performance && formatShowStart(performance, selectToday(state)),
     selectArtistsById(state)[id]?.genre,
     selectVenuesById(state)[id]?.city,
   );
@@ -66,7 +67,7 @@ function useOpenEntity({ entityType, id }: EntityReference): () => void {
     }
   }
 
-  return {
+  const openersByType = {
     album: () => navigation.navigate('Album', { albumId: id }),
     artist: () => navigation.navigate('Artist', { artistId: id }),
     festival: () => navigation.navigate('Festival', { festivalId: id }),
@@ -74,7 +75,8 @@ function useOpenEntity({ entityType, id }: EntityReference): () => void {
     performance: () => navigation.navigate('Performance', { performanceId: id }),
     setlist: () => void openSetlist(),
     venue: () => navigation.navigate('Venue', { venueId: id }),
-  }[entityType];
+  };
+  return openersByType[entityType];
 }
 
 export function RelatedEntityRow({ reference }: { reference: EntityReference }): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { ActionTile } from '../../components/controls/ActionTile';
-import { canAttendShow } from '../../domain/showStates';
+import { canAttendShow } from '../../domain/performances';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';

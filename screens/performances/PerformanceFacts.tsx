@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Icon } from '../../components/controls/Icon';
 import { MenuRow } from '../../components/lists/MenuRow';
-import { formatEventDates, formatShowTimes, formatVenueClockNote } from '../../formatters/shows';
+import {
+  formatEventDates,
+  formatShowTimes,
+  formatVenueClockNote,
+} from '../../formatters/performances';
 import { joinDetails } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFestival, useVenue } from '../../hooks/useEntities';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Icon } from '../../components/controls/Icon';
-import { getShowState } from '../../domain/showStates';
+import { getShowState } from '../../domain/performances';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
 import { selectNow } from '../../store/deviceSlice';

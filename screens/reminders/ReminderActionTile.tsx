@@ -3,8 +3,8 @@ import { ActionTile } from '../../components/controls/ActionTile';
 import { buildPerformanceTarget } from '../../domain/scheduleTargets';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
+import { selectTargetCatalog } from '../../store/catalog/catalogSelectors';
 import { selectNow } from '../../store/deviceSlice';
-import { selectTargetCatalog } from '../../store/reminders/reminderSelectors';
 import { useReminderControl } from './useReminderControl';
 
 export function ReminderActionTile({ performance }: { performance: Performance }): ReactElement {

@@ -6,7 +6,7 @@ import { showToast } from '../../components/states/toasts';
 import { chooseLead, getAvailableLeads, getFireAt, LEAD_MINUTES } from '../../domain/reminders';
 import type { ScheduleTarget } from '../../domain/scheduleTargets';
 import { formatTime } from '../../formatters/dates';
-import { formatAtTime } from '../../formatters/reminders';
+import { formatAtTime, formatLeadTime } from '../../formatters/reminders';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { LeadMin } from '../../services/api/types';
 import { selectNow, selectToday } from '../../store/deviceSlice';
@@ -62,7 +62,7 @@ export function ReminderOptions({ target }: { target: ScheduleTarget }): ReactEl
             return (
               <RadioRow
                 key={leadMin}
-                label={`${leadMin} minutes before`}
+                label={formatLeadTime(leadMin)}
                 detail={isAvailable ? formatTime(getFireAt(target, leadMin)) : 'Already passed'}
                 isSelected={leadMin === selectedLeadMin}
                 disabled={!isAvailable}

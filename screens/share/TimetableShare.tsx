@@ -4,37 +4,34 @@ import { StackHeader } from '../../components/layout/headers';
 import { MemberGate } from '../../components/states/commonStates';
 import { MessageState } from '../../components/states/MessageState';
 import { UnloadedScreen } from '../../components/states/UnloadedScreen';
-import { getFestivalDates } from '../../domain/festivalDays';
+import { findFestivalDate } from '../../domain/festivalDays';
 import { buildTimetableStory } from '../../formatters/stories';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFestival } from '../../hooks/useEntities';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootStackParams } from '../../navigation/routeParams';
-import { selectPickedSlots } from '../../store/member/memberSelectors';
+import type { Festival } from '../../services/api/types';
+import {
+  selectDayPickedSlots,
+  selectFirstPickDate,
+} from '../../store/timetable/timetableSelectors';
 import { Screen } from '../../theme/primitives';
 import { selectStoryContext } from './selectStoryContext';
 import { StoryScreen } from './StoryScreen';
 
-/** Without a `date` of the festival, shares the first day that has picks. */
-export function TimetableShare({
-  subjectId: festivalId,
-  date: requestedDate,
-}: RootStackParams['Share']): ReactElement {
+/** Without a `requestedDate` of the festival, shares the first day that has picks. */
+function DayShare({
+  festival,
+  requestedDate,
+}: {
+  festival: Festival;
+  requestedDate?: string;
+}): ReactElement {
   const navigation = useAppNavigation();
   const context = useAppSelector(selectStoryContext);
-  const pickedSlots = useAppSelector(selectPickedSlots);
-  const loadable = useFestival(festivalId);
-  if (loadable.status !== 'ready') {
-    return <UnloadedScreen {...loadable} subject="this festival" />;
-  }
-
-  const festival = loadable.entity;
-  const festivalSlots = pickedSlots.filter(slot => slot.performance.festivalId === festivalId);
-  const date =
-    getFestivalDates(festival).find(festivalDate => festivalDate === requestedDate) ??
-    festivalSlots[0]?.performance.festivalDate ??
-    festival.startDate;
-  const daySlots = festivalSlots.filter(slot => slot.performance.festivalDate === date);
+  const firstPickDate = useAppSelector(state => selectFirstPickDate(state, festival.id));
+  const date = findFestivalDate(festival, requestedDate) ?? firstPickDate ?? festival.startDate;
+  const daySlots = useAppSelector(state => selectDayPickedSlots(state, festival.id, date));
   if (daySlots.length > 0) {
     return <StoryScreen story={buildTimetableStory(festival, date, daySlots, context)} />;
   }
@@ -53,11 +50,19 @@ export function TimetableShare({
             message={`Pick a few sets at ${festival.name}, then post your day.`}
             action={{
               label: 'Pick sets',
-              onPress: () => navigation.replace('Festival', { festivalId, date }),
+              onPress: () => navigation.replace('Festival', { festivalId: festival.id, date }),
             }}
           />
         </MemberGate>
       </ScrollView>
     </Screen>
   );
+}
+
+export function TimetableShare({ subjectId, date }: RootStackParams['Share']): ReactElement {
+  const loadable = useFestival(subjectId);
+  if (loadable.status !== 'ready') {
+    return <UnloadedScreen {...loadable} subject="this festival" />;
+  }
+  return <DayShare festival={loadable.entity} requestedDate={date} />;
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { SelectField } from '../../components/inputs/SelectField';
 import { Sheet } from '../../components/sheets/Sheet';
 import type { TicketShow } from '../../domain/tickets';
-import { formatShowStart } from '../../formatters/memberData';
+import { formatShowStart } from '../../formatters/performances';
 import { joinDetails } from '../../formatters/text';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/deviceSlice';

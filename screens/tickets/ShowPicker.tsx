@@ -10,7 +10,7 @@ import { StatusBadge } from '../../components/performances/StatusBadge';
 import { MessageState } from '../../components/states/MessageState';
 import { normalizeSearchText } from '../../domain/normalizeSearchText';
 import { groupByPeriod, type TicketShow } from '../../domain/tickets';
-import { formatShowStart } from '../../formatters/memberData';
+import { formatShowStart } from '../../formatters/performances';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectSearchableShows } from '../../store/account/ticketSelectors';
 import { selectNow, selectToday } from '../../store/deviceSlice';

@@ -8,7 +8,7 @@ import { DetailRow } from '../../components/lists/DetailRow';
 import { ExpandableRow } from '../../components/lists/ExpandableRow';
 import { StatusBadge } from '../../components/performances/StatusBadge';
 import { showToast } from '../../components/states/toasts';
-import { formatShowStart } from '../../formatters/memberData';
+import { formatShowStart } from '../../formatters/performances';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';

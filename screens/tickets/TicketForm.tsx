@@ -12,6 +12,7 @@ import { ticketSchema } from '../../domain/memberForms';
 import type { TicketShow } from '../../domain/tickets';
 import { useServices } from '../../hooks/useServices';
 import type { Ticket } from '../../services/api/types';
+import { getCurrentInstant } from '../../services/system';
 import { Inset } from '../../theme/primitives';
 import { ShowField } from './ShowField';
 
@@ -53,7 +54,7 @@ export function TicketForm({
   const saveTicket = handleSubmit(({ show, seatText, bookingNo, note }) =>
     onSave({
       id: ticket?.id ?? newTicketId,
-      createdAt: ticket?.createdAt ?? new Date(clock.getNow()).toISOString(),
+      createdAt: ticket?.createdAt ?? getCurrentInstant(clock),
       performanceId: show.performanceId,
       performance: show.performance,
       seatText,

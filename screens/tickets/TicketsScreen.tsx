@@ -16,7 +16,7 @@ import type { TicketPeriod } from '../../domain/tickets';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTicketsByPeriod } from '../../store/account/ticketSelectors';
-import { selectTickets, selectUser } from '../../store/member/memberSelectors';
+import { selectIsMember, selectTickets } from '../../store/member/memberSelectors';
 import { selectIsSyncing } from '../../store/sync/syncSlice';
 import { Screen } from '../../theme/primitives';
 import { SessionExpiredCard } from '../account/SessionExpiredCard';
@@ -100,7 +100,7 @@ function TicketList(): ReactElement {
 
 export function TicketsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const isMember = useAppSelector(state => selectUser(state) !== null);
+  const isMember = useAppSelector(selectIsMember);
   return (
     <Screen>
       <StackHeader title="My tickets">

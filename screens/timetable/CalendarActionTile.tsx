@@ -4,7 +4,7 @@ import { buildPerformanceTarget } from '../../domain/scheduleTargets';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
 import { selectSavedEventsByTargetId } from '../../store/calendarEvents/calendarEventsSlice';
-import { selectTargetCatalog } from '../../store/reminders/reminderSelectors';
+import { selectTargetCatalog } from '../../store/catalog/catalogSelectors';
 import { useSaveToCalendar } from './useSaveToCalendar';
 
 export function CalendarActionTile({ performance }: { performance: Performance }): ReactElement {

@@ -3,13 +3,13 @@ import { IconButton } from '../../components/controls/IconButton';
 import { ShareButton } from '../../components/controls/ShareButton';
 import { FestivalDayChips } from '../../components/festivals/FestivalDayChips';
 import { StackHeader } from '../../components/layout/headers';
-import { getFestivalDates } from '../../domain/festivalDays';
+import { listDates } from '../../domain/dates';
 import { buildSlotTarget } from '../../domain/scheduleTargets';
 import { formatCount } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Festival } from '../../services/api/types';
-import { selectTargetCatalog } from '../../store/reminders/reminderSelectors';
+import { selectTargetCatalog } from '../../store/catalog/catalogSelectors';
 import {
   selectDayPickedSlots,
   selectTimetableDate,
@@ -59,7 +59,7 @@ export function FestivalTimetable({
       </StackHeader>
       <FestivalChooser festival={festival} onChange={onChangeDay} onAddSets={openLineup} />
       <FestivalDayChips
-        dates={getFestivalDates(festival)}
+        dates={listDates(festival)}
         value={date}
         onChange={newDate => onChangeDay(festival.id, newDate)}
       />

@@ -4,7 +4,7 @@ import { formatCount, joinDetails } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import {
-  selectFestivalPickedSlots,
+  selectFestivalPickCount,
   selectTimetableFestival,
 } from '../../store/timetable/timetableSelectors';
 import type { RootState } from '../../store/types';
@@ -14,7 +14,7 @@ function selectSubtitle(state: RootState): string {
   if (!festival) {
     return 'Plan your festival, set by set';
   }
-  const pickCount = selectFestivalPickedSlots(state, festival.id).length;
+  const pickCount = selectFestivalPickCount(state, festival.id);
   return joinDetails(festival.name, formatCount(pickCount, 'pick'));
 }
 

@@ -5,14 +5,15 @@ import { Touchable } from '../../components/controls/Touchable';
 import { showToast } from '../../components/states/toasts';
 import { getTimePhase, type ScheduledSlot } from '../../domain/performances';
 import { buildSlotTarget } from '../../domain/scheduleTargets';
+import { getStageIndex } from '../../domain/stageLineups';
 import type { TimetableEntry } from '../../domain/timetable';
 import { formatTimeRange } from '../../formatters/dates';
 import { joinDetails } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { Festival } from '../../services/api/types';
+import { selectTargetCatalog } from '../../store/catalog/catalogSelectors';
 import { selectNow } from '../../store/deviceSlice';
-import { selectTargetCatalog } from '../../store/reminders/reminderSelectors';
 import { removePick } from '../../store/timetable/timetableThunks';
 import { AppText } from '../../theme/AppText';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
@@ -38,7 +39,7 @@ export function PickCard({ entry, festival, hasTimes }: PickCardProps): ReactEle
   const textColor = isDimmed ? 'textSecondary' : 'textPrimary';
   const stageColor = isDimmed
     ? theme.colors.textSecondary
-    : getStageColor(theme, festival.stages.indexOf(slot.stage ?? ''));
+    : getStageColor(theme, getStageIndex(festival, slot));
 
   function removeWithUndo(): void {
     const restorePick = dispatch(removePick(slot, festival.id));

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { NO_ALBUM_FILTERS, type AlbumFilters } from '../../domain/albums';
 import { clearMemberData } from '../appActions';
 
-export type AlbumLayout = 'grid' | 'list';
+type AlbumLayout = 'grid' | 'list';
 
 interface AlbumFeedState {
   layout: AlbumLayout;

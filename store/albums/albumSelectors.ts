@@ -3,6 +3,7 @@ import { compact, difference, uniq } from 'es-toolkit';
 import {
   buildAlbumSearchText,
   filterRecentAlbums,
+  getAlbumArtistIds,
   getAlbumArtists,
   sortAlbums,
 } from '../../domain/albums';
@@ -23,6 +24,11 @@ export const selectRecentAlbums = createSelector(
   (albums, artistsById, today) =>
     sortAlbums(filterRecentAlbums(albums, today), artistsById, 'desc'),
 );
+
+/** The artist's newest release of the last 30 days. */
+export function selectRecentRelease(state: RootState, artistId: string): Album | undefined {
+  return selectRecentAlbums(state).find(album => getAlbumArtistIds(album).includes(artistId));
+}
 
 /** The recent albums that were not there at the last visit. Empty before the first visit. */
 export const selectUnseenAlbumIds = createSelector(

@@ -1,9 +1,9 @@
 import { buildSlotTarget, findTarget } from '../../domain/scheduleTargets';
 import { launchWithPicks } from '../../test/launchWithPicks';
 import { buildNamedSlot } from '../../test/timetableFixtures';
+import { selectTargetCatalog } from '../catalog/catalogSelectors';
 import { selectPickedSlots } from '../member/memberSelectors';
 import { togglePick } from '../member/memberThunks';
-import { selectTargetCatalog } from '../reminders/reminderSelectors';
 import { saveToCalendar } from './saveToCalendar';
 
 const lineup = [...'ABCDE'].map((name, index) => buildNamedSlot(name, `1${index}:00-1${index}:40`));

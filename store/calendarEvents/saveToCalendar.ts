@@ -9,7 +9,7 @@ import {
   type SavedEvent,
 } from './calendarEventsSlice';
 
-export type CalendarSaveResult = 'saved' | 'permissionDenied' | 'failed';
+type CalendarSaveResult = 'saved' | 'permissionDenied' | 'failed';
 
 /** A second tap waits for the event ids of the first, so it cannot create duplicates. */
 const calendarMutex = new Mutex();

@@ -61,10 +61,8 @@ export function addCatalogListeners(startListening: StartListening): void {
   startListening({
     predicate: action => completeSync.match(action) || acknowledgeWrite.match(action),
     effect(_action, { dispatch, getState }) {
-      for (const artistId of selectMemberArtistIds(getState()).slice(
-        0,
-        MAX_PREFETCHED_ARTIST_COUNT,
-      )) {
+      const artistIds = selectMemberArtistIds(getState()).slice(0, MAX_PREFETCHED_ARTIST_COUNT);
+      for (const artistId of artistIds) {
         if (!catalogApi.endpoints.getArtist.select(artistId)(getState()).data) {
           void dispatch(catalogApi.util.prefetch('getArtist', artistId, {}));
         }

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy, keyBy, sortBy, uniqBy } from 'es-toolkit';
-import { compareStrings } from '../../domain/dates';
+import { compareStrings, getLocalDate } from '../../domain/dates';
 import { getPerformanceArtworkUrl, type ScheduledSlot } from '../../domain/performances';
+import type { TargetCatalog } from '../../domain/scheduleTargets';
 import { sortShows } from '../../domain/showLists';
 import type {
   Album,
@@ -31,6 +32,11 @@ export const selectPerformancesById = (state: RootState): Record<string, Perform
   state.catalog.performances.entities;
 export const selectVenuesById = (state: RootState): Record<string, Venue> =>
   state.catalog.venues.entities;
+
+/** The catalog has every show that starts after this date. Empty before the first sync. */
+export const selectLastUnsyncedDate = createSelector([selectSyncCheckpoint], checkpoint =>
+  checkpoint ? getLocalDate(checkpoint.window.minEndAt) : '',
+);
 
 /** Sorted by start time, then title. */
 export const selectPerformances = createSelector([selectPerformancesById], performancesById =>
@@ -62,6 +68,23 @@ export const selectSlotsById = createSelector([selectSlots], slots =>
 
 export const selectSlotsByArtistId = createSelector([selectSlots], slots =>
   groupBy(slots, slot => slot.artistId),
+);
+
+export const selectTargetCatalog = createSelector(
+  [
+    selectArtistsById,
+    selectFestivalsById,
+    selectPerformancesById,
+    selectSlotsById,
+    selectVenuesById,
+  ],
+  (artistsById, festivalsById, performancesById, slotsById, venuesById): TargetCatalog => ({
+    artistsById,
+    festivalsById,
+    performancesById,
+    slotsById,
+    venuesById,
+  }),
 );
 
 export function selectPerformanceArtworkUrl(

@@ -17,7 +17,7 @@ export const COLLECTION_ENTITY_TYPES = {
   news: 'news',
 } as const satisfies Record<Exclude<keyof ChangeSet, 'deletions'>, EntityType>;
 
-export type CollectionName = keyof typeof COLLECTION_ENTITY_TYPES;
+type CollectionName = keyof typeof COLLECTION_ENTITY_TYPES;
 export const COLLECTION_NAMES = Object.keys(COLLECTION_ENTITY_TYPES) as CollectionName[];
 
 /** What the collections are complete up to. */
@@ -28,7 +28,7 @@ export interface SyncCheckpoint {
   syncedAt: string;
 }
 
-export type CatalogState = {
+type CatalogState = {
   [Name in CollectionName]: EntityState<ChangeSet[Name][number], string>;
 } & {
   /** Null until the first sync completes. */

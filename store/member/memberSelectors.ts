@@ -21,8 +21,13 @@ export const selectPicksBySlotId = (state: RootState): MemberData['picksBySlotId
 export const selectTicketsById = (state: RootState): MemberData['ticketsById'] =>
   selectMemberData(state).ticketsById;
 
+/** Stays true while the member's session is expired. */
+export function selectIsMember(state: RootState): boolean {
+  return selectUser(state) !== null;
+}
+
 export function selectHasValidSession(state: RootState): boolean {
-  return selectUser(state) !== null && !selectIsSessionExpired(state);
+  return selectIsMember(state) && !selectIsSessionExpired(state);
 }
 
 export function selectIsFavorite(state: RootState, targetId: string): boolean {

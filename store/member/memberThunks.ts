@@ -1,5 +1,6 @@
 import { getTargetName, type FavoriteTarget } from '../../domain/favorites';
 import type { LineupSlot } from '../../services/api/types';
+import { getCurrentInstant } from '../../services/system';
 import { selectArtistsById } from '../catalog/catalogSelectors';
 import { requireMember } from '../session/sessionThunks';
 import type { AppThunk } from '../types';
@@ -12,7 +13,7 @@ export function toggleFavorite(favoriteTarget: FavoriteTarget): AppThunk {
     const favorite = {
       ...favoriteTarget,
       targetId,
-      createdAt: new Date(clock.getNow()).toISOString(),
+      createdAt: getCurrentInstant(clock),
     };
     const kind = selectIsFavorite(getState(), targetId) ? 'removeFavorite' : 'addFavorite';
     dispatch(
@@ -29,7 +30,7 @@ export function togglePick(slot: LineupSlot, festivalId: string): AppThunk {
     const pick = {
       lineupSlotId: slot.id,
       festivalId,
-      createdAt: new Date(clock.getNow()).toISOString(),
+      createdAt: getCurrentInstant(clock),
     };
     const kind = selectIsPicked(getState(), slot.id) ? 'removePick' : 'addPick';
     const artistName = selectArtistsById(getState())[slot.artistId]?.name ?? 'this set';

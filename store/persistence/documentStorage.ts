@@ -64,7 +64,9 @@ export async function writeDocuments(
       textLength: text.length,
     };
     entries[name] = JSON.stringify(header);
-    chunks.forEach((chunk, index) => (entries[`${name}/${index}`] = chunk));
+    for (const [index, chunk] of chunks.entries()) {
+      entries[`${name}/${index}`] = chunk;
+    }
   }
   await storage.setMany(entries);
 

@@ -1,6 +1,7 @@
 import { differenceWith, isEqual } from 'es-toolkit';
 import { planReminders } from '../../domain/reminderPlan';
 import { buildReminderNotification } from '../../formatters/reminders';
+import { getCurrentInstant } from '../../services/system';
 import type { AppThunk } from '../types';
 import { selectPendingReminders, selectReminders, selectTrackedTargets } from './reminderSelectors';
 import {
@@ -30,7 +31,7 @@ export function applyReminderPlan(shouldRecreateAll: boolean): AppThunk<Promise<
     await dispatch(updatePermission());
     const scheduledNotifications = await reminderScheduler.getScheduledNotifications();
     const state = getState();
-    const now = new Date(clock.getNow()).toISOString();
+    const now = getCurrentInstant(clock);
     const plan = planReminders(selectTrackedTargets(state), scheduledNotifications, now);
     dispatch(markRemindersElapsed(selectReminders(state).filter(({ fireAt }) => fireAt <= now)));
 

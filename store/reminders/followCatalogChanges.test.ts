@@ -2,11 +2,11 @@ import { findTarget } from '../../domain/scheduleTargets';
 import { buildFestival, buildPerformance } from '../../test/builders';
 import { launchWithPicks } from '../../test/launchWithPicks';
 import { addServerPicks, buildNamedSlot, getFridayInstant } from '../../test/timetableFixtures';
+import { selectTargetCatalog } from '../catalog/catalogSelectors';
 import { discardSyncCursor } from '../catalog/catalogSlice';
 import { selectPickedSlots } from '../member/memberSelectors';
 import { dismissNotice } from '../noticesSlice';
 import { removeDocuments } from '../persistence/documentStorage';
-import { selectTargetCatalog } from './reminderSelectors';
 import { setReminders } from './remindersSlice';
 
 const gulls = buildNamedSlot('Gulls', '13:30-14:30');

@@ -1,15 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isReminderPending, listReminders, type Reminder } from '../../domain/reminders';
-import { findTarget, type TargetCatalog } from '../../domain/scheduleTargets';
+import { findTarget } from '../../domain/scheduleTargets';
 import type { LeadMin } from '../../services/api/types';
 import type { DeniedReminderPermission } from '../../services/reminderScheduler';
-import {
-  selectArtistsById,
-  selectFestivalsById,
-  selectPerformancesById,
-  selectSlotsById,
-  selectVenuesById,
-} from '../catalog/catalogSelectors';
+import { selectTargetCatalog } from '../catalog/catalogSelectors';
 import { selectNow } from '../deviceSlice';
 import { selectUser } from '../member/memberSelectors';
 import type { RootState } from '../types';
@@ -17,23 +11,6 @@ import { selectReminderChooser } from './reminderChooserSlice';
 import { selectReminderPermission, selectTrackedTargetsById } from './remindersSlice';
 
 const GUEST_LEAD_MIN = 10;
-
-export const selectTargetCatalog = createSelector(
-  [
-    selectArtistsById,
-    selectFestivalsById,
-    selectPerformancesById,
-    selectSlotsById,
-    selectVenuesById,
-  ],
-  (artistsById, festivalsById, performancesById, slotsById, venuesById): TargetCatalog => ({
-    artistsById,
-    festivalsById,
-    performancesById,
-    slotsById,
-    venuesById,
-  }),
-);
 
 /** Follows the catalog, which a sync can change while the chooser is open. */
 export const selectChooserTarget = createSelector(

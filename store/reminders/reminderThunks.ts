@@ -6,13 +6,14 @@ import { formatTime } from '../../formatters/dates';
 import { describeTargetChanges } from '../../formatters/targetChanges';
 import type { ReminderPermission } from '../../services/reminderScheduler';
 import { reportError } from '../appActions';
+import { selectTargetCatalog } from '../catalog/catalogSelectors';
 import { selectNow } from '../deviceSlice';
 import { selectPicksBySlotId } from '../member/memberSelectors';
 import { addNotice } from '../noticesSlice';
 import { requireMember } from '../session/sessionThunks';
 import type { AppThunk } from '../types';
 import { openReminderChooser } from './reminderChooserSlice';
-import { selectDefaultLeadMin, selectTargetCatalog } from './reminderSelectors';
+import { selectDefaultLeadMin } from './reminderSelectors';
 import {
   replaceTargets,
   selectTrackedTargetsById,

@@ -13,7 +13,7 @@ interface RemindersState {
   permission: ReminderPermission | null;
 }
 
-export interface ReminderSetting {
+interface ReminderSetting {
   target: ScheduleTarget;
   /** Null removes the reminder. */
   leadMin: LeadMin | null;

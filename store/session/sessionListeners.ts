@@ -1,16 +1,16 @@
 import { transientApi } from '../api/transientApi';
 import { clearMemberData, launchApp } from '../appActions';
-import { selectUser } from '../member/memberSelectors';
+import { selectIsMember } from '../member/memberSelectors';
 import type { StartListening } from '../types';
 import { selectIsSessionExpired } from './sessionSlice';
-import { openSignInPrompt } from './signInPromptSlice';
+import { EXPIRED_SESSION_PROMPT, openSignInPrompt } from './signInPromptSlice';
 
 export function addSessionListeners(startListening: StartListening): void {
   startListening({
     actionCreator: launchApp,
     async effect(_action, { getState, extra }) {
       // The iOS keychain outlives an uninstall, so a guest can find an earlier install's token.
-      if (!selectUser(getState())) {
+      if (!selectIsMember(getState())) {
         await extra.tokenStore.clearToken();
       }
     },
@@ -20,7 +20,7 @@ export function addSessionListeners(startListening: StartListening): void {
     predicate: (_action, state, previousState) =>
       selectIsSessionExpired(state) && !selectIsSessionExpired(previousState),
     effect(_action, { dispatch }) {
-      dispatch(openSignInPrompt({ title: 'Sign in again' }));
+      dispatch(openSignInPrompt(EXPIRED_SESSION_PROMPT));
     },
   });
 

@@ -18,7 +18,9 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     expireSession(state, { payload: generation }: PayloadAction<number>) {
-      state.isExpired ||= generation === state.generation;
+      if (generation === state.generation) {
+        state.isExpired = true;
+      }
     },
   },
   extraReducers: builder =>

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import type { AuthResult } from '../../services/api/types';
 import { clearMemberData } from '../appActions';
 import { selectIsOnline } from '../deviceSlice';
-import { selectHasValidSession, selectUser } from '../member/memberSelectors';
+import { selectHasValidSession, selectIsMember, selectUser } from '../member/memberSelectors';
 import type { AppThunk } from '../types';
 import { discardQueuedWrites } from '../writeQueue/writeQueueSlice';
 import { startSession } from './sessionSlice';
@@ -18,7 +18,7 @@ export function requireMember(prompt: Required<SignInPrompt>): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     // Signing in again is impossible offline, so an expired session keeps queueing writes there.
-    const isMemberOffline = selectUser(state) !== null && !selectIsOnline(state);
+    const isMemberOffline = selectIsMember(state) && !selectIsOnline(state);
     dispatch(
       selectHasValidSession(state) || isMemberOffline
         ? prompt.pendingAction

@@ -8,6 +8,9 @@ export interface SignInPrompt {
   pendingAction?: UnknownAction;
 }
 
+export const GUEST_PROMPT: SignInPrompt = { title: 'Sign in to Sidestage' };
+export const EXPIRED_SESSION_PROMPT: SignInPrompt = { title: 'Sign in again' };
+
 const initialState: SignInPrompt & { isOpen: boolean } = { isOpen: false, title: '' };
 
 export const signInPromptSlice = createSlice({

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { intersection, isEqual, mapValues, union, uniq } from 'es-toolkit';
 import { addDaysToDate } from '../../domain/dates';
-import { getTimePhase, type TimePhase } from '../../domain/performances';
+import { getFestivalPhase, getFestivalTimeZone } from '../../domain/festivalDays';
+import { getTimePhase, type TimePhase, type VenuesById } from '../../domain/performances';
 import { filterShowsByType, groupShowsIntoTours } from '../../domain/showLists';
-import { getFestivalPhase } from '../../domain/showStates';
-import type { Festival, Performance, Venue } from '../../services/api/types';
+import type { Festival, Performance } from '../../services/api/types';
 import {
   selectDaysByFestivalId,
   selectFestivals,
@@ -18,12 +18,8 @@ import type { RootState } from '../types';
 /** Returns the previous result while it is equal, so that a minute tick re-renders no list. */
 const STABLE_RESULT_OPTIONS = { memoizeOptions: { resultEqualityCheck: isEqual } };
 
-function getPhaseAtVenue(
-  festival: Festival,
-  venuesById: Record<string, Venue>,
-  now: string,
-): TimePhase {
-  return getFestivalPhase(festival, venuesById[festival.venueId]?.timeZone ?? 'UTC', now);
+function getPhaseAtVenue(festival: Festival, venuesById: VenuesById, now: string): TimePhase {
+  return getFestivalPhase(festival, getFestivalTimeZone(festival, venuesById), now);
 }
 
 function filterUnendedShows(shows: Performance[], now: string): Performance[] {

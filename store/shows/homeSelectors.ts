@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { addDaysToDate, compareStrings } from '../../domain/dates';
+import { addDaysToDate, compareStrings, listDates } from '../../domain/dates';
 import {
+  DAYS_AFTER_TODAY,
   filterByVenue,
   filterShowsInRange,
   filterShowsOnDate,
-  listDates,
   sortShows,
   takeShowsAcrossDays,
 } from '../../domain/showLists';
@@ -15,13 +15,12 @@ import { selectToday } from '../deviceSlice';
 import { selectCityVenueIds } from './citySelectors';
 import { selectCurrentFestivals } from './festivalListSelectors';
 
-const DAYS_AFTER_TODAY = 6;
 const MAX_WEEK_SHOW_COUNT = 6;
 const MAX_FESTIVAL_COUNT = 6;
 const MAX_ALBUM_COUNT = 12;
 const MAX_NEWS_COUNT = 3;
 
-export interface HomeContent {
+interface HomeContent {
   todayShows: Performance[];
   /** A bounded selection from the six days after today. */
   weekShows: Performance[];

@@ -4,6 +4,7 @@ import { getApiFailure, isSessionExpired } from '../../services/api/apiError';
 import type { ApiClient } from '../../services/api/createApiClient';
 import { fetchAllPages } from '../../services/api/fetchAllPages';
 import type { Favorite, SyncPage, Ticket, TimetablePick, User } from '../../services/api/types';
+import { getCurrentInstant } from '../../services/system';
 import { selectSyncCheckpoint } from '../catalog/catalogSelectors';
 import { receiveSyncPages } from '../catalog/catalogSlice';
 import { selectHasValidSession } from '../member/memberSelectors';
@@ -31,7 +32,7 @@ function syncCatalog(): AppThunk<Promise<void>> {
       page = await fetchSyncPage(api, page.cursor);
       pages.push(page);
     }
-    const syncedAt = new Date(clock.getNow()).toISOString();
+    const syncedAt = getCurrentInstant(clock);
     dispatch(
       receiveSyncPages({
         pages,

@@ -27,17 +27,10 @@ function selectIsSyncDue(state: RootState): boolean {
 
 export function addSyncListeners(startListening: StartListening): void {
   startListening({
-    predicate: (action, state) =>
+    predicate: (action, state, previousState) =>
       isAnyOf(launchApp, enterForeground, startSession)(action) ||
+      (selectIsOnline(state) && !selectIsOnline(previousState)) ||
       (setCurrentTime.match(action) && selectIsSyncDue(state)),
-    effect(_action, { dispatch }) {
-      dispatch(requestSync());
-    },
-  });
-
-  startListening({
-    predicate: (_action, state, previousState) =>
-      selectIsOnline(state) && !selectIsOnline(previousState),
     effect(_action, { dispatch }) {
       dispatch(requestSync());
     },

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy } from 'es-toolkit';
-import { getFestivalDates, getOpeningDate } from '../../domain/festivalDays';
+import { findFestivalDate, getFestivalTimeZone, getOpeningDate } from '../../domain/festivalDays';
 import type { ScheduledSlot } from '../../domain/performances';
 import { getAvailableLeads } from '../../domain/reminders';
 import { buildSlotTarget } from '../../domain/scheduleTargets';
@@ -8,11 +8,11 @@ import type { Festival } from '../../services/api/types';
 import {
   selectDaysByFestivalId,
   selectFestivals,
+  selectTargetCatalog,
   selectVenuesById,
 } from '../catalog/catalogSelectors';
 import { selectNow, selectToday } from '../deviceSlice';
-import { selectPickedSlots, selectUser } from '../member/memberSelectors';
-import { selectTargetCatalog } from '../reminders/reminderSelectors';
+import { selectIsMember, selectPickedSlots } from '../member/memberSelectors';
 import { selectTrackedTargetsById } from '../reminders/remindersSlice';
 import type { RootState } from '../types';
 
@@ -25,6 +25,14 @@ const selectPickedSlotsByFestivalId = createSelector([selectPickedSlots], slots 
 /** In time order. */
 export function selectFestivalPickedSlots(state: RootState, festivalId: string): ScheduledSlot[] {
   return selectPickedSlotsByFestivalId(state)[festivalId] ?? NO_SLOTS;
+}
+
+export function selectFestivalPickCount(state: RootState, festivalId: string): number {
+  return selectFestivalPickedSlots(state, festivalId).length;
+}
+
+export function selectFirstPickDate(state: RootState, festivalId: string): string | null {
+  return selectFestivalPickedSlots(state, festivalId)[0]?.performance.festivalDate ?? null;
 }
 
 export const selectDayPickedSlots = createSelector(
@@ -53,7 +61,7 @@ export function selectTimetableFestival(
   state: RootState,
   requestedId?: string,
 ): Festival | undefined {
-  if (!selectUser(state)) {
+  if (!selectIsMember(state)) {
     return undefined;
   }
   const slots = selectPickedSlots(state);
@@ -71,17 +79,18 @@ export function selectTimetableDate(
   festival: Festival,
   requestedDate?: string,
 ): string {
-  if (requestedDate && getFestivalDates(festival).includes(requestedDate)) {
-    return requestedDate;
+  const validDate = findFestivalDate(festival, requestedDate);
+  if (validDate) {
+    return validDate;
   }
-  const firstPickDate = selectFestivalPickedSlots(state, festival.id)[0]?.performance.festivalDate;
+  const firstPickDate = selectFirstPickDate(state, festival.id);
   if (firstPickDate && selectToday(state) < festival.startDate) {
     return firstPickDate;
   }
   return getOpeningDate(
     festival,
     selectDaysByFestivalId(state)[festival.id] ?? [],
-    selectVenuesById(state)[festival.venueId]?.timeZone ?? 'UTC',
+    getFestivalTimeZone(festival, selectVenuesById(state)),
     selectNow(state),
   );
 }

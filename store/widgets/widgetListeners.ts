@@ -3,16 +3,19 @@ import { buildWidgetSnapshot } from '../../domain/widgets/buildWidgetSnapshot';
 import type { WidgetSources } from '../../domain/widgets/widgetSchedule';
 import { selectCurrentTickets } from '../account/ticketSelectors';
 import { launchApp } from '../appActions';
-import { selectFestivals, selectHasCatalog } from '../catalog/catalogSelectors';
+import {
+  selectFestivals,
+  selectHasCatalog,
+  selectTargetCatalog,
+} from '../catalog/catalogSelectors';
 import { enterForeground, selectNow, selectToday } from '../deviceSlice';
 import {
+  selectIsMember,
   selectPickedSlots,
   selectPicksBySlotId,
   selectTicketsById,
-  selectUser,
 } from '../member/memberSelectors';
 import { selectCity } from '../preferencesSlice';
-import { selectTargetCatalog } from '../reminders/reminderSelectors';
 import { selectCityShows } from '../shows/citySelectors';
 import { completeSync, failSync } from '../sync/syncSlice';
 import type { RootState, StartListening } from '../types';
@@ -23,11 +26,9 @@ const LAUNCH_DELAY_MS = 1500;
 /** Shorter than leaving the app takes, because timers stop in the background. */
 const BATCH_DELAY_MS = 250;
 
-const selectIsSignedIn = (state: RootState): boolean => selectUser(state) !== null;
-
 // These run on every action, so none of them reads the catalog.
 const TRIGGER_SELECTORS = [
-  selectIsSignedIn,
+  selectIsMember,
   selectTicketsById,
   selectPicksBySlotId,
   selectCity,
@@ -41,7 +42,7 @@ function selectWidgetSources(state: RootState): WidgetSources {
     hasCatalog: selectHasCatalog(state),
     shows: selectCityShows(state),
     festivals: selectFestivals(state),
-    isSignedIn: selectIsSignedIn(state),
+    isSignedIn: selectIsMember(state),
     tickets: selectCurrentTickets(state),
     pickedSlots: selectPickedSlots(state),
   };

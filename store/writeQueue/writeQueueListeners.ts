@@ -58,13 +58,15 @@ export function addWriteQueueListeners(startListening: StartListening): void {
     async effect(_action, { condition, dispatch, getState, pause }) {
       isSending = true;
       let retryDelayMs = MIN_RETRY_DELAY_MS;
-      for (let write = selectNextWrite(getState()); write; write = selectNextWrite(getState())) {
+      let write = selectNextWrite(getState());
+      while (write) {
         if (await pause(dispatch(sendWrite(write)))) {
           retryDelayMs = MIN_RETRY_DELAY_MS;
         } else {
           await condition(isSendTrigger, retryDelayMs);
           retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
         }
+        write = selectNextWrite(getState());
       }
       isSending = false;
     },

@@ -3,18 +3,15 @@ import { MenuRow } from '../../../components/lists/MenuRow';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { LEAD_MINUTES } from '../../../domain/reminders';
+import { formatLeadTime } from '../../../formatters/reminders';
 import { useAppDispatch } from '../../../hooks/useStore';
-import type { ApiSchemas, LeadMin, User } from '../../../services/api/types';
+import type { ApiSchemas, User } from '../../../services/api/types';
 import { openReminderSettings } from '../../../store/reminders/reminderThunks';
 import { enqueueWrite } from '../../../store/writeQueue/writeQueueSlice';
 import { Divider, Inset } from '../../../theme/primitives';
 import { ToggleRow } from '../ToggleRow';
 import { WarningCard } from '../WarningCard';
 import { useAreNotificationsDenied } from './useAreNotificationsDenied';
-
-function formatLeadTime(leadMin: LeadMin): string {
-  return `${leadMin} minutes before`;
-}
 
 const LEAD_OPTIONS = LEAD_MINUTES.map(value => ({ value, label: formatLeadTime(value) }));
 

@@ -1,9 +1,14 @@
 import { isAfterMidnight } from '../../../domain/festivalDays';
 import { normalizeSearchText } from '../../../domain/normalizeSearchText';
-import { getSlotStage, type SearchableSet, type StageLineup } from '../../../domain/stageLineups';
+import {
+  getSlotStage,
+  getStageIndex,
+  type SearchableSet,
+  type StageLineup,
+} from '../../../domain/stageLineups';
 import { formatTimeRange, formatWeekdayDay } from '../../../formatters/dates';
-import { formatStageName } from '../../../formatters/festivalSets';
 import { formatCount, joinDetails } from '../../../formatters/text';
+import { formatStageName } from '../../../formatters/timetable';
 import type { LineupSlot } from '../../../services/api/types';
 import type { FestivalDay } from '../useFestivalDay';
 
@@ -14,7 +19,7 @@ export interface FinderTarget {
   slotId?: string;
 }
 
-export interface FinderResult {
+interface FinderResult {
   title: string;
   detail: string;
   stageIndex: number;
@@ -45,7 +50,7 @@ function buildSetResult({ slot, date, artistName }: SearchableSet, day: Festival
       formatTimeRange(slot),
       formatStageName(stage, day.festival),
     ),
-    stageIndex: day.festival.stages.indexOf(stage),
+    stageIndex: getStageIndex(day.festival, slot),
     slots: [slot],
     target: { date, stage, slotId: slot.id },
   };

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Animated, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import type { GridColumn } from '../../../domain/stageGrid';
-import { formatStageName } from '../../../formatters/festivalSets';
+import { formatStageName } from '../../../formatters/timetable';
 import type { Festival } from '../../../services/api/types';
 import { AppText } from '../../../theme/AppText';
 import { TEXT_VARIANTS } from '../../../theme/metrics';

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 import type { ScrollView } from 'react-native';
 import { getTimeOffset, type StageGrid } from '../../../domain/stageGrid';
 import { useServices } from '../../../hooks/useServices';
+import { getCurrentInstant } from '../../../services/system';
 import type { FinderTarget } from '../finder/finderRows';
 
 interface GridScroll {
@@ -25,7 +26,7 @@ export function useGridScroll(grid: StageGrid, target: FinderTarget | undefined)
     }
   }
 
-  const scrollToNow = useEffectEvent(() => scrollToTime(new Date(clock.getNow()).toISOString()));
+  const scrollToNow = useEffectEvent(() => scrollToTime(getCurrentInstant(clock)));
 
   const scrollToTarget = useEffectEvent(({ stage, slotId }: FinderTarget) => {
     const column = grid.columns.find(({ lineup }) => lineup.stage === stage);

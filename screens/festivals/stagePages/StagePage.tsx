@@ -8,6 +8,7 @@ import { getVenueClockDifference } from '../../../domain/festivalDays';
 import type { StageLineup } from '../../../domain/stageLineups';
 import { useServices } from '../../../hooks/useServices';
 import type { LineupSlot } from '../../../services/api/types';
+import { getCurrentInstant } from '../../../services/system';
 import { AppText } from '../../../theme/AppText';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { NoSetsState } from '../NoSetsState';
@@ -48,7 +49,7 @@ export const StagePage = memo(function StagePage({
     [date, lineup, timeZone],
   );
   const [initialScrollIndex] = useState(() => {
-    const now = new Date(clock.getNow()).toISOString();
+    const now = getCurrentInstant(clock);
     const index = foundSlot ? rows.indexOf(foundSlot) : getCurrentRowIndex(rows, now);
     return hero.isCollapsed || index >= ROW_COUNT_BELOW_HERO ? index : undefined;
   });

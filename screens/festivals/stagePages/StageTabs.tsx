@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { SelectionScroller } from '../../../components/festivals/SelectionScroller';
-import { formatStageName } from '../../../formatters/festivalSets';
+import { formatStageName } from '../../../formatters/timetable';
 import { AppText } from '../../../theme/AppText';
 import { MIN_TARGET_SIZE } from '../../../theme/metrics';
 import { getStageColor } from '../../../theme/themes';

@@ -1,6 +1,5 @@
-import type { Favorite, Ticket } from '../services/api/types';
-import { formatEventDay, formatTime } from './dates';
-import { formatCount, joinDetails } from './text';
+import type { Favorite } from '../services/api/types';
+import { formatCount } from './text';
 
 const FAVORITE_NOUNS: [Favorite['targetType'], string][] = [
   ['artist', 'artist'],
@@ -16,9 +15,4 @@ export function formatFavoriteCounts(
   return FAVORITE_NOUNS.flatMap(([targetType, noun]) =>
     counts[targetType] ? formatCount(counts[targetType], noun) : [],
   ).join(', ');
-}
-
-/** `Tonight · 19:30` */
-export function formatShowStart({ startAt }: Ticket['performance'], today: string): string {
-  return joinDetails(formatEventDay(startAt, today), formatTime(startAt));
 }

@@ -5,7 +5,7 @@ import {
   formatShowTimes,
   formatTicketSale,
   formatVenueClockNote,
-} from './shows';
+} from './performances';
 
 test('uses the UTC offset of the show’s date, not that of today', () => {
   setTimeZone('Europe/Berlin');

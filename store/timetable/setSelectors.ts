@@ -1,6 +1,6 @@
-import { getTimePhase, type TimePhase } from '../../domain/performances';
+import { getTimePhase, type ShowState } from '../../domain/performances';
 import { findOverlappingSlots, getOverlapMinutes } from '../../domain/timetable';
-import { formatPickOverlaps, type PickOverlap } from '../../formatters/festivalSets';
+import { formatPickOverlaps, type PickOverlap } from '../../formatters/timetable';
 import type { LineupSlot } from '../../services/api/types';
 import { selectArtistsById, selectSlotsById } from '../catalog/catalogSelectors';
 import { selectNow } from '../deviceSlice';
@@ -11,7 +11,7 @@ import type { RootState } from '../types';
 export interface SetState {
   artistName: string;
   genre: string;
-  phase: TimePhase | 'cancelled';
+  phase: ShowState;
   isFavorite: boolean;
   isPicked: boolean;
   /** False for a set that is cancelled, or too old to be synced, unless there is a pick to remove. */
@@ -48,8 +48,4 @@ export function selectSetState(state: RootState, slot: LineupSlot, isCancelled: 
       isPicked,
     ),
   };
-}
-
-export function selectFestivalPickCount(state: RootState, festivalId: string): number {
-  return selectPickedSlots(state).filter(slot => slot.performance.festivalId === festivalId).length;
 }
