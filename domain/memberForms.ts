@@ -1,25 +1,11 @@
 import { z } from 'zod';
 import { INPUT_LIMITS } from '../services/api/inputLimits.generated';
 import type { ApiSchemas } from '../services/api/types';
+import { limitLength } from './limitLength';
 import type { TicketShow } from './tickets';
 
 const { FeedbackInput, LoginInput, PasswordResetInput, RegistrationInput, TicketInput } =
   INPUT_LIMITS;
-
-interface LengthLimits {
-  minLength?: number;
-  maxLength: number;
-}
-
-function limitLength(
-  schema: z.ZodString,
-  { minLength = 0, maxLength }: LengthLimits,
-  minLengthMessage = `Use at least ${minLength} characters`,
-): z.ZodString {
-  return schema
-    .min(minLength, minLengthMessage)
-    .max(maxLength, `Use at most ${maxLength} characters`);
-}
 
 const textSchema = z.string().trim();
 

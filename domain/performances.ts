@@ -10,7 +10,7 @@ export interface TimeRange {
 
 export type TimePhase = 'upcoming' | 'running' | 'ended';
 
-export type ShowState = TimePhase | 'cancelled';
+export type ShowPhase = TimePhase | 'cancelled';
 
 /** A lineup slot with the performance that owns it. */
 export interface ScheduledSlot extends LineupSlot {
@@ -24,12 +24,12 @@ export function getTimePhase({ startAt, endAt }: TimeRange, now: string): TimePh
   return now < endAt ? 'running' : 'ended';
 }
 
-export function getShowState(show: Performance, now: string): ShowState {
+export function getShowPhase(show: Performance, now: string): ShowPhase {
   return show.status === 'cancelled' ? 'cancelled' : getTimePhase(show, now);
 }
 
 export function canAttendShow(show: Performance, now: string): boolean {
-  return ['upcoming', 'running'].includes(getShowState(show, now));
+  return ['upcoming', 'running'].includes(getShowPhase(show, now));
 }
 
 export function isBeforeTicketSale({ ticketOpenAt }: Performance, now: string): boolean {

@@ -2,7 +2,7 @@ import { differenceInMinutes, max, min } from 'date-fns';
 import type { LineupSlot } from '../services/api/types';
 import { getTimePhase, type TimeRange } from './performances';
 
-const MIN_UNHURRIED_GAP_MINUTES = 10;
+const SHORT_GAP_THRESHOLD_MINUTES = 10;
 
 export interface StageMove {
   stage: string;
@@ -44,7 +44,11 @@ export function getStageMove(previousSlot: StageTime, nextSlot: StageTime): Stag
     return null;
   }
   const gapMinutes = differenceInMinutes(nextSlot.startAt, previousSlot.endAt);
-  return { stage: nextSlot.stage, gapMinutes, isShortGap: gapMinutes < MIN_UNHURRIED_GAP_MINUTES };
+  return {
+    stage: nextSlot.stage,
+    gapMinutes,
+    isShortGap: gapMinutes < SHORT_GAP_THRESHOLD_MINUTES,
+  };
 }
 
 /** `slots` are the picks of one festival day, in time order. */

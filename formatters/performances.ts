@@ -1,6 +1,6 @@
 import { differenceInHours } from 'date-fns';
 import { getLocalDate, type DateRange } from '../domain/dates';
-import { isBeforeTicketSale, type TimeRange } from '../domain/performances';
+import { isBeforeTicketSale, type ShowPhase, type TimeRange } from '../domain/performances';
 import { getClockDifferenceMinutes } from '../domain/utcOffsets';
 import type { Performance } from '../services/api/types';
 import {
@@ -21,6 +21,13 @@ export const PERFORMANCE_TYPE_LABELS: Record<Performance['type'], string> = {
   festival: 'Festival',
   special: 'Special',
 };
+
+export const PHASE_LABELS = {
+  upcoming: null,
+  running: 'On now',
+  ended: 'Ended',
+  cancelled: 'Cancelled',
+} satisfies Record<ShowPhase, string | null>;
 
 /** `21–23 May`, or `21–23 May 2029` in a distant year. */
 export function formatEventDates({ startDate, endDate }: DateRange, today: string): string {

@@ -33,7 +33,7 @@ interface QueryState<Entity> {
 }
 
 /** Converts a query's state. `staleEntity` is shown until the server answers, and offline. */
-export function toLoadable<Entity>(
+export function getLoadable<Entity>(
   query: QueryState<Entity>,
   staleEntity?: Entity,
 ): Loadable<Entity> {
@@ -47,6 +47,8 @@ export function toLoadable<Entity>(
   }
   return { status: query.error && !query.isFetching ? 'error' : 'loading', retry };
 }
+
+export const toLoadable = getLoadable;
 
 /** `id` can come from a link, so an inherited key such as "constructor" must not match. */
 export function useStoredEntity<Entity>(
@@ -68,7 +70,7 @@ export function useAlbum(albumId: string): Loadable<Album> {
   const favorite = useFavorite(albumId);
   return entity
     ? { status: 'ready', entity }
-    : toLoadable(query, favorite?.targetType === 'album' ? favorite.target : undefined);
+    : getLoadable(query, favorite?.targetType === 'album' ? favorite.target : undefined);
 }
 
 export function usePerformance(performanceId: string): Loadable<Performance> {
@@ -77,23 +79,23 @@ export function usePerformance(performanceId: string): Loadable<Performance> {
   const favorite = useFavorite(performanceId);
   return entity
     ? { status: 'ready', entity }
-    : toLoadable(query, favorite?.targetType === 'performance' ? favorite.target : undefined);
+    : getLoadable(query, favorite?.targetType === 'performance' ? favorite.target : undefined);
 }
 
 export function useArtistSummary(artistId: string): Loadable<ArtistSummary> {
   const entity = useStoredEntity(selectArtistsById, artistId);
   const query = catalogApi.useGetArtistQuery(artistId, { skip: Boolean(entity) });
-  return entity ? { status: 'ready', entity } : toLoadable(query);
+  return entity ? { status: 'ready', entity } : getLoadable(query);
 }
 
 export function useFestival(festivalId: string): Loadable<Festival> {
   const entity = useStoredEntity(selectFestivalsById, festivalId);
   const query = catalogApi.useGetFestivalQuery(festivalId, { skip: Boolean(entity) });
-  return entity ? { status: 'ready', entity } : toLoadable(query);
+  return entity ? { status: 'ready', entity } : getLoadable(query);
 }
 
 export function useVenue(venueId: string): Loadable<Venue> {
   const entity = useStoredEntity(selectVenuesById, venueId);
   const query = catalogApi.useGetVenueQuery(venueId, { skip: Boolean(entity) });
-  return entity ? { status: 'ready', entity } : toLoadable(query);
+  return entity ? { status: 'ready', entity } : getLoadable(query);
 }

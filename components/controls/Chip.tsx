@@ -6,6 +6,7 @@ import { MIN_TARGET_SIZE, RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
 import { Row } from '../../theme/primitives';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import type { ChoiceProps } from './choices';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -40,6 +41,22 @@ export function Chip({
       </Face>
     </Touchable>
   );
+}
+
+/** A chip for each of `options`. Put it inside a row. */
+export function OptionChips<Value>({
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement[] {
+  return options.map(option => (
+    <Chip
+      key={option.label}
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
 }
 
 /** A row of chips that scrolls sideways from edge to edge. */

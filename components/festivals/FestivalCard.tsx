@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import type { TimePhase } from '../../domain/performances';
 import { formatDaysUntil } from '../../formatters/dates';
 import { formatEventDates } from '../../formatters/performances';
 import { formatCount, joinDetails } from '../../formatters/text';
@@ -12,8 +11,9 @@ import {
   selectFestivalPhase,
   selectLineupCountsByFestivalId,
 } from '../../store/shows/festivalListSelectors';
-import { Badge, type BadgeProps } from '../controls/Badge';
+import { Badge } from '../controls/Badge';
 import { PosterCard } from '../lists/PosterCard';
+import { PhaseBadge } from '../performances/PhaseBadge';
 
 /** `5 of your artists · 9 picks` for a member who has either, else `4 stages · 64 acts`. */
 function useLineupSummary({ id, stages }: Festival): string {
@@ -45,16 +45,17 @@ export const FestivalCard = memo(function FestivalCard({
   const lineupSummary = useLineupSummary(festival);
   const countdown =
     festival.startDate > today ? formatDaysUntil(festival.startDate, today) : 'Today';
-  const badgesByPhase: Record<TimePhase, BadgeProps> = {
-    upcoming: { label: countdown, tone: 'scrim' },
-    running: { label: 'On now', tone: 'accent' },
-    ended: { label: 'Ended' },
-  };
 
   return (
     <PosterCard
       subject={{ id: festival.id, name: festival.name, imageUrl: festival.posterUrl }}
-      badges={<Badge {...badgesByPhase[phase]} />}
+      badges={
+        phase === 'upcoming' ? (
+          <Badge label={countdown} tone="scrim" />
+        ) : (
+          <PhaseBadge phase={phase} />
+        )
+      }
       overline={formatEventDates(festival, today)}
       subtitle={joinDetails(venueName, lineupSummary)}
       isDimmed={phase === 'ended'}

@@ -11,21 +11,25 @@ interface BlockedNavigation {
 /** Asks before the screen closes while `hasEdits`. To leave after a save, make it false first. */
 export function DiscardEditsGuard({ hasEdits }: { hasEdits: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const [blocked, setBlocked] = useState<BlockedNavigation | null>(null);
-  usePreventRemove(hasEdits, ({ data }) => setBlocked({ action: data.action }));
+  const [blockedNavigation, setBlockedNavigation] = useState<BlockedNavigation | null>(null);
+  usePreventRemove(hasEdits, ({ data }) => setBlockedNavigation({ action: data.action }));
 
   return (
     <ConfirmSheet
-      isVisible={blocked !== null && !blocked.answer}
+      isVisible={blockedNavigation !== null && !blockedNavigation.answer}
       title="Discard your changes?"
       message="What you typed here hasn’t been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => setBlocked(blocked && { ...blocked, answer: 'discard' })}
-      onClose={() => setBlocked(blocked && { ...blocked, answer: 'keep' })}
+      onConfirm={() =>
+        setBlockedNavigation(blockedNavigation && { ...blockedNavigation, answer: 'discard' })
+      }
+      onClose={() =>
+        setBlockedNavigation(blockedNavigation && { ...blockedNavigation, answer: 'keep' })
+      }
       onHidden={() => {
-        if (blocked?.answer === 'discard') {
-          navigation.dispatch(blocked.action);
+        if (blockedNavigation?.answer === 'discard') {
+          navigation.dispatch(blockedNavigation.action);
         }
       }}
     />

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTabAction } from '../../hooks/useTabAction';
 import { selectHasCatalog } from '../../store/catalog/catalogSelectors';
 import { selectIsMember } from '../../store/member/memberSelectors';
 import { GUEST_PROMPT, openSignInPrompt } from '../../store/session/signInPromptSlice';
@@ -28,16 +28,13 @@ export function LoadErrorState({
 
 /** `subject` completes "We can’t find …". */
 export function NotFoundState({ subject }: { subject: string }): ReactElement {
-  const navigation = useAppNavigation();
+  const homeAction = useTabAction('See what’s on', 'Home');
   return (
     <MessageState
       icon="map-marker-question-outline"
       title={`We can’t find ${subject}`}
       message="It may have been removed, or the link is wrong."
-      action={{
-        label: 'See what’s on',
-        onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-      }}
+      action={homeAction}
     />
   );
 }

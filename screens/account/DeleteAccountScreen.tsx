@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import styled from 'styled-components/native';
 import { FilledButton } from '../../components/controls/buttons';
 import { Icon, type IconName } from '../../components/controls/Icon';
 import { FormTextField } from '../../components/inputs/TextField';
 import { BottomBar } from '../../components/layout/BottomBar';
+import { FormContent } from '../../components/layout/FormContent';
 import { StackHeader } from '../../components/layout/headers';
 import { KeyboardScreen } from '../../components/layout/KeyboardScreen';
+import { SessionExpiredCard } from '../../components/states/SessionExpiredCard';
 import { MemberGate } from '../../components/states/commonStates';
 import { showToast } from '../../components/states/toasts';
 import { accountDeletionSchema, DELETION_KEYWORD } from '../../domain/memberForms';
@@ -16,9 +17,8 @@ import type { User } from '../../services/api/types';
 import { deleteAccount } from '../../store/account/accountThunks';
 import { selectUser } from '../../store/member/memberSelectors';
 import { AppText } from '../../theme/AppText';
-import { Card, Column, Inset, Row } from '../../theme/primitives';
+import { Card, Column, Row } from '../../theme/primitives';
 import { RefusalMessage } from './RefusalMessage';
-import { SessionExpiredCard } from './SessionExpiredCard';
 import { useAuthForm } from './useAuthForm';
 
 const DELETED_DATA: { icon: IconName; label: string }[] = [
@@ -41,7 +41,7 @@ function DeleteAccountForm({ user }: { user: User }): ReactElement {
     <>
       <ScrollView keyboardShouldPersistTaps="handled">
         <SessionExpiredCard />
-        <Content $gap={24}>
+        <FormContent $gap={24}>
           <Column $gap={8}>
             <AppText role="heading" variant="heading" color="error">
               This can’t be undone
@@ -67,7 +67,7 @@ function DeleteAccountForm({ user }: { user: User }): ReactElement {
             autoCorrect={false}
             enterKeyHint="done"
           />
-        </Content>
+        </FormContent>
       </ScrollView>
       <BottomBar>
         <Column $gap={12}>
@@ -100,8 +100,3 @@ export function DeleteAccountScreen(): ReactElement {
     </KeyboardScreen>
   );
 }
-
-const Content = styled(Inset)`
-  padding-top: 8px;
-  padding-bottom: 24px;
-`;

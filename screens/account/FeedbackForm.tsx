@@ -5,11 +5,12 @@ import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import type { z } from 'zod';
 import { FilledButton } from '../../components/controls/buttons';
-import { Chip } from '../../components/controls/Chip';
+import { OptionChips } from '../../components/controls/Chip';
 import { createOptions } from '../../components/controls/choices';
 import { Field } from '../../components/inputs/Field';
 import { FormTextField } from '../../components/inputs/TextField';
 import { BottomBar } from '../../components/layout/BottomBar';
+import { FormContent } from '../../components/layout/FormContent';
 import { DiscardEditsGuard } from '../../components/sheets/DiscardEditsGuard';
 import { feedbackSchema } from '../../domain/memberForms';
 import { useServices } from '../../hooks/useServices';
@@ -19,7 +20,7 @@ import type { ApiSchemas } from '../../services/api/types';
 import { selectUser } from '../../store/member/memberSelectors';
 import { enqueueWrite } from '../../store/writeQueue/writeQueueSlice';
 import { AppText } from '../../theme/AppText';
-import { Column, Inset, WrappingRow } from '../../theme/primitives';
+import { Column, WrappingRow } from '../../theme/primitives';
 import { ToggleRow } from './ToggleRow';
 
 type Category = ApiSchemas['FeedbackInput']['category'];
@@ -60,17 +61,14 @@ export function FeedbackForm({ onSent }: { onSent: () => void }): ReactElement {
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled">
-        <Fields $gap={16}>
+        <FormContent $gap={16}>
           <Field label="Category">
             <WrappingRow role="radiogroup" aria-label="Category" $gap={8}>
-              {CATEGORY_OPTIONS.map(({ value, label }) => (
-                <Chip
-                  key={value}
-                  label={label}
-                  isSelected={value === category.value}
-                  onPress={() => category.onChange(value)}
-                />
-              ))}
+              <OptionChips
+                options={CATEGORY_OPTIONS}
+                value={category.value}
+                onChange={category.onChange}
+              />
             </WrappingRow>
           </Field>
           <Column>
@@ -101,7 +99,7 @@ export function FeedbackForm({ onSent }: { onSent: () => void }): ReactElement {
           <AppText variant="caption" color="textSecondary">
             {`Your app version, ${appVersion}, is sent with your message.`}
           </AppText>
-        </Fields>
+        </FormContent>
       </ScrollView>
       <BottomBar>
         <FilledButton label="Send feedback" onPress={() => void sendFeedback()} />
@@ -110,11 +108,6 @@ export function FeedbackForm({ onSent }: { onSent: () => void }): ReactElement {
     </>
   );
 }
-
-const Fields = styled(Inset)`
-  padding-top: 8px;
-  padding-bottom: 24px;
-`;
 
 const Counter = styled(AppText)`
   position: absolute;

@@ -4,11 +4,11 @@ import { StackHeader } from '../../components/layout/headers';
 import { KeyboardScreen } from '../../components/layout/KeyboardScreen';
 import { MessageState } from '../../components/states/MessageState';
 import { NoticeList } from '../../components/states/NoticeList';
+import { SessionExpiredCard } from '../../components/states/SessionExpiredCard';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { FeedbackForm } from './FeedbackForm';
-import { SessionExpiredCard } from './SessionExpiredCard';
 
 export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);

@@ -13,7 +13,7 @@ export function ListenButtons({ album }: { album: Album }): ReactElement | null 
   const dispatch = useAppDispatch();
   const openExternalUrl = useOpenExternalUrl();
   const preferredService = useAppSelector(selectStreamingService)?.toLowerCase();
-  const isOut = useAppSelector(state => isReleased(album, selectToday(state)));
+  const isAlbumReleased = useAppSelector(state => isReleased(album, selectToday(state)));
   const [isChoosing, setIsChoosing] = useState(false);
 
   const { links } = album;
@@ -21,12 +21,12 @@ export function ListenButtons({ album }: { album: Album }): ReactElement | null 
   if (!mainLink) {
     return null;
   }
-  const verb = isOut ? 'Listen' : 'Pre-save';
+  const verb = isAlbumReleased ? 'Listen' : 'Pre-save';
   return (
     <Row $gap={8}>
       <Fill>
         <FilledButton
-          icon={isOut ? 'play' : 'bookmark-outline'}
+          icon={isAlbumReleased ? 'play' : 'bookmark-outline'}
           label={`${verb} on ${mainLink.label}`}
           onPress={() => openExternalUrl(mainLink.url)}
         />

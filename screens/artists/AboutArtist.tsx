@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { Touchable } from '../../components/controls/Touchable';
 import { PageFooter } from '../../components/states/PageFooter';
 import { Skeleton, SkeletonBlock, SkeletonLines } from '../../components/states/skeletons';
-import { toLoadable } from '../../hooks/useEntities';
+import { getLoadable } from '../../hooks/useEntities';
 import type { Artist } from '../../services/api/types';
 import { catalogApi } from '../../store/api/catalogApi';
 import { AppText } from '../../theme/AppText';
@@ -68,7 +68,7 @@ function Members({ members }: Pick<Artist, 'members'>): ReactElement {
 
 /** The bio and members, which sync does not carry. */
 export function AboutArtist({ artistId }: { artistId: string }): ReactElement {
-  const loadable = toLoadable(catalogApi.useGetArtistQuery(artistId));
+  const loadable = getLoadable(catalogApi.useGetArtistQuery(artistId));
   if (loadable.status === 'loading') {
     return (
       <Skeleton>

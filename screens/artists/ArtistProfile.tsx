@@ -25,7 +25,7 @@ const COLLAPSED_SHOW_COUNT = 3;
 
 type ProfileRow = { kind: 'show'; slot: ScheduledSlot } | { kind: 'albums' | 'pastHeading' };
 
-function toShowRow(slot: ScheduledSlot): ProfileRow {
+function buildShowRow(slot: ScheduledSlot): ProfileRow {
   return { kind: 'show', slot };
 }
 
@@ -42,10 +42,10 @@ export function ArtistProfile({ artist, ...scrollProps }: ArtistProfileProps): R
   const [isExpanded, setIsExpanded] = useState(false);
 
   const rows = compact<ProfileRow | false>([
-    ...upcomingSlots.slice(0, isExpanded ? undefined : COLLAPSED_SHOW_COUNT).map(toShowRow),
+    ...upcomingSlots.slice(0, isExpanded ? undefined : COLLAPSED_SHOW_COUNT).map(buildShowRow),
     albums.length > 0 && { kind: 'albums' },
     pastSlots.items.length > 0 && { kind: 'pastHeading' },
-    ...pastSlots.items.map(toShowRow),
+    ...pastSlots.items.map(buildShowRow),
   ]);
   const expandAction = {
     label: isExpanded ? 'Show fewer' : `All ${upcomingSlots.length}`,

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { Chip } from '../../components/controls/Chip';
+import { OptionChips } from '../../components/controls/Chip';
 import { createOptions } from '../../components/controls/choices';
 import { CityChip } from '../../components/controls/CityFilter';
 import { ListToolbar } from '../../components/lists/ListToolbar';
@@ -75,14 +75,7 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
       />
       <ListToolbar>
         {city ? <CityChip city={city} /> : null}
-        {TYPE_OPTIONS.map(({ value, label }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={value === type}
-            onPress={() => setType(value)}
-          />
-        ))}
+        <OptionChips options={TYPE_OPTIONS} value={type} onChange={setType} />
       </ListToolbar>
       <OfflineBanner />
       <CatalogGate subject="shows" skeleton={<RowsSkeleton />}>

@@ -21,7 +21,7 @@ export function SwipePager({ renderPage, onSwipe }: SwipePagerProps): ReactEleme
   const [isDragging, setIsDragging] = useState(false);
 
   const panResponder = useMemo(() => {
-    function settleOnPage(pageOffset: number): void {
+    function animateToPage(pageOffset: number): void {
       Animated.timing(translateX, {
         toValue: -pageOffset * width,
         duration,
@@ -35,9 +35,9 @@ export function SwipePager({ renderPage, onSwipe }: SwipePagerProps): ReactEleme
       onPanResponderGrant: () => setIsDragging(true),
       onPanResponderMove: (_event, { dx }) => translateX.setValue(dx),
       onPanResponderRelease: (_event, { dx }) =>
-        settleOnPage(Math.abs(dx) < MIN_SWIPE_DISTANCE ? 0 : -Math.sign(dx)),
+        animateToPage(Math.abs(dx) < MIN_SWIPE_DISTANCE ? 0 : -Math.sign(dx)),
       onPanResponderTerminationRequest: () => false,
-      onPanResponderTerminate: () => settleOnPage(0),
+      onPanResponderTerminate: () => animateToPage(0),
     });
   }, [duration, onSwipe, translateX, width]);
 

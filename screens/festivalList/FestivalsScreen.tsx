@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { Chip, ChipRow } from '../../components/controls/Chip';
+import { ChipRow, OptionChips } from '../../components/controls/Chip';
 import { createOptions } from '../../components/controls/choices';
 import { SearchButton } from '../../components/controls/SearchButton';
 import { TabHeader } from '../../components/layout/headers';
@@ -40,14 +40,7 @@ export function FestivalsScreen(): ReactElement {
         <SearchButton />
       </TabHeader>
       <ChipRow>
-        {CATEGORY_OPTIONS.map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={label}
-            isSelected={value === category}
-            onPress={() => setCategory(value)}
-          />
-        ))}
+        <OptionChips options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
       </ChipRow>
       <OfflineBanner />
       <CatalogGate subject={category} skeleton={<CardsSkeleton />}>

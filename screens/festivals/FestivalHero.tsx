@@ -55,13 +55,13 @@ export const FestivalHero = memo(function FestivalHero({
       <View
         style={[
           StyleSheet.absoluteFill,
-          styles.untouchable,
+          styles.nonInteractive,
           { backgroundColor: colors.background },
         ]}
       >
         <HeroArtwork id={id} name={name} imageUrl={posterUrl} height={height - MIN_TARGET_SIZE} />
       </View>
-      <View style={[styles.title, styles.untouchable]}>
+      <View style={[styles.title, styles.nonInteractive]}>
         <Gradient edge="bottom" color={colors.background} height="100%" />
         <AppText
           role="heading"
@@ -107,7 +107,7 @@ const VenueLink = styled(Touchable)`
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   title: { marginBottom: -8, paddingTop: 56, paddingHorizontal: SCREEN_MARGIN },
   facts: {
     height: MIN_TARGET_SIZE,

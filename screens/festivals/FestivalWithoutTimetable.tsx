@@ -9,8 +9,8 @@ import { PerformanceRow } from '../../components/performances/PerformanceRow';
 import { MessageState } from '../../components/states/MessageState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import type { FestivalTimetable } from '../../domain/stageLineups';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTabAction } from '../../hooks/useTabAction';
 import { selectToday } from '../../store/deviceSlice';
 import { Screen } from '../../theme/primitives';
 import { FestivalHero, useHeroSize } from './FestivalHero';
@@ -25,7 +25,7 @@ const PAST_TEXT = {
 };
 
 export function FestivalWithoutTimetable({ festival, days }: FestivalTimetable): ReactElement {
-  const navigation = useAppNavigation();
+  const festivalsAction = useTabAction('See other festivals', 'Festivals');
   const isPast = useAppSelector(state => festival.endDate < selectToday(state));
   const { isSolid, scrollProps } = useArtworkScroll(useHeroSize().height);
 
@@ -37,10 +37,7 @@ export function FestivalWithoutTimetable({ festival, days }: FestivalTimetable):
         <MessageState
           icon="timetable"
           {...(isPast ? PAST_TEXT : UPCOMING_TEXT)}
-          action={{
-            label: 'See other festivals',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Festivals' }),
-          }}
+          action={festivalsAction}
         />
         {days.length > 0 && <SectionHeader title="Days and tickets" isFirst />}
         {days.map(day => (

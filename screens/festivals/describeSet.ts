@@ -1,14 +1,8 @@
 import { compact } from 'es-toolkit';
 import { formatTime } from '../../formatters/dates';
+import { PHASE_LABELS } from '../../formatters/performances';
 import type { LineupSlot } from '../../services/api/types';
 import type { SetState } from '../../store/timetable/setSelectors';
-
-export const PHASE_LABELS = {
-  upcoming: null,
-  running: 'On now',
-  ended: 'Ended',
-  cancelled: 'Cancelled',
-} satisfies Record<SetState['phase'], string | null>;
 
 export function formatPickLabel({ artistName, isPicked }: SetState): string {
   return isPicked ? `Remove ${artistName} from my timetable` : `Add ${artistName} to my timetable`;

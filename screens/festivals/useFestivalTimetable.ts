@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { getFestivalTimeZone } from '../../domain/festivalDays';
 import type { FestivalTimetable } from '../../domain/stageLineups';
-import { toLoadable, useFestival, type Loadable } from '../../hooks/useEntities';
+import { getLoadable, useFestival, type Loadable } from '../../hooks/useEntities';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Festival } from '../../services/api/types';
 import { catalogApi } from '../../store/api/catalogApi';
@@ -47,6 +47,6 @@ export function useFestivalTimetable(festivalId: string): Loadable<FestivalTimet
   }, [festival, fetchedDays, isBeforeSyncWindow, syncedDays, timeZone]);
 
   return loadableFestival.status === 'ready'
-    ? toLoadable({ ...query, currentData: timetable })
+    ? getLoadable({ ...query, currentData: timetable })
     : loadableFestival;
 }

@@ -14,9 +14,9 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectActiveCity } from '../../store/shows/citySelectors';
 import { AppText } from '../../theme/AppText';
 import { Screen } from '../../theme/primitives';
-import { UpdatesButton } from '../updates/UpdatesButton';
 import { HomeSections } from './HomeSections';
 import { HomeSkeleton } from './HomeSkeleton';
+import { UpdatesButton } from './UpdatesButton';
 
 /** Below this width, the wordmark at display size does not fit beside three buttons. */
 const MIN_LARGE_WORDMARK_WIDTH = 340;

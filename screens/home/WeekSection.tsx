@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
-import { OutlineButton } from '../../components/controls/buttons';
+import { MoreButton } from '../../components/lists/MoreButton';
 import { SectionHeader } from '../../components/lists/SectionHeader';
 import { PerformanceRow } from '../../components/performances/PerformanceRow';
 import { getLocalDate } from '../../domain/dates';
 import { formatCount } from '../../formatters/text';
 import type { Performance } from '../../services/api/types';
-import { SCREEN_MARGIN } from '../../theme/metrics';
 import { useOpenCalendar } from './useOpenCalendar';
 
 interface WeekSectionProps {
@@ -40,7 +38,3 @@ export function WeekSection({ shows, totalCount }: WeekSectionProps): ReactEleme
     </>
   );
 }
-
-const MoreButton = styled(OutlineButton)`
-  margin: 8px ${SCREEN_MARGIN}px 0;
-`;

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { MessageState } from '../../components/states/MessageState';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTabAction } from '../../hooks/useTabAction';
 import type { Favorite } from '../../services/api/types';
 
 export function FavoritesEmptyState({ targetType }: Pick<Favorite, 'targetType'>): ReactElement {
   const navigation = useAppNavigation();
+  const calendarAction = useTabAction('See what’s on', 'Calendar');
+  const albumsAction = useTabAction('See new albums', 'Albums');
   switch (targetType) {
     case 'artist':
       return (
@@ -21,10 +24,7 @@ export function FavoritesEmptyState({ targetType }: Pick<Favorite, 'targetType'>
           icon="calendar-star"
           title="No favorite shows yet"
           message="Star a show to hear if its time changes."
-          action={{
-            label: 'See what’s on',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Calendar' }),
-          }}
+          action={calendarAction}
         />
       );
     case 'venue':
@@ -42,10 +42,7 @@ export function FavoritesEmptyState({ targetType }: Pick<Favorite, 'targetType'>
           icon="album"
           title="No favorite albums yet"
           message="Star an album to keep it here."
-          action={{
-            label: 'See new albums',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Albums' }),
-          }}
+          action={albumsAction}
         />
       );
   }

@@ -10,7 +10,7 @@ import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { UnloadedScreen } from '../../components/states/UnloadedScreen';
 import { getLocalDate } from '../../domain/dates';
 import { formatFullDate } from '../../formatters/dates';
-import { toLoadable, useStoredEntity, type Loadable } from '../../hooks/useEntities';
+import { getLoadable, useStoredEntity, type Loadable } from '../../hooks/useEntities';
 import type { ScreenProps } from '../../navigation/routeParams';
 import type { NewsItem, NewsSummary } from '../../services/api/types';
 import { catalogApi } from '../../store/api/catalogApi';
@@ -18,13 +18,13 @@ import { selectNewsById } from '../../store/catalog/catalogSelectors';
 import { AppText } from '../../theme/AppText';
 import { getTitleVariant } from '../../theme/metrics';
 import { Divider, Inset, Screen } from '../../theme/primitives';
-import { getStoryArtwork, selectListedNewsById } from './listedNews';
+import { getNewsArtwork, selectListedNewsById } from './listedNews';
 import { ParagraphsSkeleton } from './ParagraphsSkeleton';
 import { RelatedEntityRow } from './RelatedEntityRow';
 
 const BODY_SKELETON = <ParagraphsSkeleton paragraphCount={3} />;
 
-function StoryBody({ loadable }: { loadable: Loadable<NewsItem> }): ReactElement {
+function NewsBody({ loadable }: { loadable: Loadable<NewsItem> }): ReactElement {
   if (loadable.status === 'loading') {
     return BODY_SKELETON;
   }
@@ -32,7 +32,7 @@ function StoryBody({ loadable }: { loadable: Loadable<NewsItem> }): ReactElement
     return <LoadErrorState subject="the full story" onRetry={loadable.retry} />;
   }
   const { body, related } = loadable.entity;
-  const artwork = getStoryArtwork(loadable.entity);
+  const artwork = getNewsArtwork(loadable.entity);
   return (
     <>
       <Inset $gap={16}>
@@ -56,7 +56,7 @@ export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactEle
   const query = catalogApi.useGetNewsItemQuery(newsId);
   const syncedSummary = useStoredEntity(selectNewsById, newsId);
   const listedNewsItem = useStoredEntity(selectListedNewsById, newsId);
-  const summaryLoadable = toLoadable<NewsSummary>(query, syncedSummary ?? listedNewsItem);
+  const summaryLoadable = getLoadable<NewsSummary>(query, syncedSummary ?? listedNewsItem);
   if (summaryLoadable.status !== 'ready') {
     return <UnloadedScreen {...summaryLoadable} subject="this story" skeleton={BODY_SKELETON} />;
   }
@@ -76,7 +76,7 @@ export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactEle
           </AppText>
           {summary ? <AppText color="textSecondary">{summary}</AppText> : null}
         </Headline>
-        <StoryBody loadable={toLoadable(query, listedNewsItem)} />
+        <NewsBody loadable={getLoadable(query, listedNewsItem)} />
         <BottomSpacer />
       </ScrollView>
     </Screen>

@@ -9,14 +9,14 @@ import { LoadErrorState } from '../../components/states/commonStates';
 import { MessageState } from '../../components/states/MessageState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { PageFooter } from '../../components/states/PageFooter';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePages, type Pages } from '../../hooks/usePages';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTabAction } from '../../hooks/useTabAction';
 import type { NewsSummary } from '../../services/api/types';
 import { catalogApi } from '../../store/api/catalogApi';
 import { selectNewsById } from '../../store/catalog/catalogSelectors';
 import { Screen } from '../../theme/primitives';
-import { getStoryArtwork, selectListedNewsById } from './listedNews';
+import { getNewsArtwork, selectListedNewsById } from './listedNews';
 import { ParagraphsSkeleton } from './ParagraphsSkeleton';
 
 /** Returns the news, newest first: the synced items at once, then older ones by page. */
@@ -31,7 +31,7 @@ function useNewsPages(): Pages<NewsSummary> {
 }
 
 function NoNews({ pages }: { pages: Pages<NewsSummary> }): ReactElement {
-  const navigation = useAppNavigation();
+  const homeAction = useTabAction('See what’s on', 'Home');
   switch (pages.status) {
     case 'loading':
       return <ParagraphsSkeleton paragraphCount={7} />;
@@ -43,10 +43,7 @@ function NoNews({ pages }: { pages: Pages<NewsSummary> }): ReactElement {
           icon="newspaper-variant-outline"
           title="No news yet"
           message="Lineup announcements and stories from the scene will appear here."
-          action={{
-            label: 'See what’s on',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-          }}
+          action={homeAction}
         />
       );
   }
@@ -62,7 +59,7 @@ export function NewsListScreen(): ReactElement {
       <FlashList
         data={pages.items}
         renderItem={({ item }) => (
-          <NewsRow newsItem={item} artwork={getStoryArtwork(listedNewsById[item.id])} />
+          <NewsRow newsItem={item} artwork={getNewsArtwork(listedNewsById[item.id])} />
         )}
         keyExtractor={newsItem => newsItem.id}
         maintainVisibleContentPosition={{ disabled: true }}

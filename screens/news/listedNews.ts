@@ -11,7 +11,7 @@ export const selectListedNewsById = createSelector(
 );
 
 /** A story has no image of its own, so it takes that of its first linked entity with one. */
-export function getStoryArtwork(newsItem: NewsItem | undefined): ArtworkSubject | undefined {
+export function getNewsArtwork(newsItem: NewsItem | undefined): ArtworkSubject | undefined {
   const reference = newsItem?.related.find(({ imageUrl }) => imageUrl);
   return reference && { id: reference.id, name: reference.title, imageUrl: reference.imageUrl };
 }

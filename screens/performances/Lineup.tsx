@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import styled from 'styled-components/native';
-import { OutlineButton } from '../../components/controls/buttons';
+import { MoreButton } from '../../components/lists/MoreButton';
 import { SectionHeader } from '../../components/lists/SectionHeader';
 import { canAttendShow } from '../../domain/performances';
 import { getLineupExcerpt } from '../../domain/showLists';
@@ -9,7 +8,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
 import { selectNow } from '../../store/deviceSlice';
 import { AppText } from '../../theme/AppText';
-import { SCREEN_MARGIN } from '../../theme/metrics';
 import { Inset } from '../../theme/primitives';
 import { LineupRow } from './LineupRow';
 
@@ -58,7 +56,3 @@ export function Lineup({ performance }: { performance: Performance }): ReactElem
     </>
   );
 }
-
-const MoreButton = styled(OutlineButton)`
-  margin: 8px ${SCREEN_MARGIN}px 0;
-`;

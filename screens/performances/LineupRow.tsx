@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { Artwork } from '../../components/artwork/Artwork';
 import { Badge } from '../../components/controls/Badge';
-import { Touchable } from '../../components/controls/Touchable';
+import { InsetRow } from '../../components/lists/InsetRow';
 import { getTimePhase } from '../../domain/performances';
 import { formatTime } from '../../formatters/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -12,7 +11,6 @@ import type { Album, LineupSlot } from '../../services/api/types';
 import { selectRecentRelease } from '../../store/albums/albumSelectors';
 import { selectNow } from '../../store/deviceSlice';
 import { AppText } from '../../theme/AppText';
-import { SCREEN_MARGIN } from '../../theme/metrics';
 import { Column, Fill, WrappingRow } from '../../theme/primitives';
 
 const NEW_RELEASE_LABELS: Record<Album['releaseType'], string> = {
@@ -38,7 +36,7 @@ export function LineupRow({ slot, isCancelled }: LineupRowProps): ReactElement |
   const { id, name, genre, photoUrl } = artist.entity;
   const subtitle = slot.stage ?? genre;
   return (
-    <Target onPress={() => navigation.navigate('Artist', { artistId: id })}>
+    <InsetRow onPress={() => navigation.navigate('Artist', { artistId: id })}>
       <Artwork id={id} name={name} imageUrl={photoUrl} width={48} shape="circle" />
       <Fill>
         <AppText variant="bodyStrong" numberOfLines={2}>
@@ -62,13 +60,6 @@ export function LineupRow({ slot, isCancelled }: LineupRowProps): ReactElement |
           {`to ${formatTime(slot.endAt)}`}
         </AppText>
       </Column>
-    </Target>
+    </InsetRow>
   );
 }
-
-const Target = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  padding: 8px ${SCREEN_MARGIN}px;
-`;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { FilledButton, OutlineButton } from '../../components/controls/buttons';
 import { BottomBar } from '../../components/layout/BottomBar';
-import { getShowState, isBeforeTicketSale, type ShowState } from '../../domain/performances';
+import { getShowPhase, isBeforeTicketSale, type ShowPhase } from '../../domain/performances';
 import { formatTicketSale } from '../../formatters/performances';
 import { useOpenWebLink } from '../../hooks/useOpenWebLink';
 import { useAppSelector } from '../../hooks/useStore';
@@ -11,7 +11,7 @@ import { selectNow } from '../../store/deviceSlice';
 import { AppText } from '../../theme/AppText';
 import { Column, WrappingRow } from '../../theme/primitives';
 
-const CLOSED_SALE_NOTES: Partial<Record<ShowState, string>> = {
+const CLOSED_SALE_NOTES: Partial<Record<ShowPhase, string>> = {
   cancelled: 'No longer on sale',
   ended: 'This show has ended',
 };
@@ -25,8 +25,8 @@ export function TicketBar({ performance }: { performance: Performance }): ReactE
     return null;
   }
 
-  const showState = getShowState(performance, now);
-  const closedSaleNote = CLOSED_SALE_NOTES[showState];
+  const showPhase = getShowPhase(performance, now);
+  const closedSaleNote = CLOSED_SALE_NOTES[showPhase];
   const saleNote = closedSaleNote ?? formatTicketSale(performance, now);
   const isOnSale = !closedSaleNote && !isBeforeTicketSale(performance, now);
   const LinkButton = isOnSale ? FilledButton : OutlineButton;
@@ -42,7 +42,7 @@ export function TicketBar({ performance }: { performance: Performance }): ReactE
             </AppText>
           ) : null}
         </Details>
-        {ticketUrl && showState !== 'ended' ? (
+        {ticketUrl && showPhase !== 'ended' ? (
           <LinkButton
             label={isOnSale ? 'Get tickets' : 'Ticket page'}
             onPress={() => openWebLink(ticketUrl)}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActionTile } from '../../components/controls/ActionTile';
+import { useReminderControl } from '../../components/reminders/useReminderControl';
 import { buildPerformanceTarget } from '../../domain/scheduleTargets';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
 import { selectTargetCatalog } from '../../store/catalog/catalogSelectors';
 import { selectNow } from '../../store/deviceSlice';
-import { useReminderControl } from './useReminderControl';
 
 export function ReminderActionTile({ performance }: { performance: Performance }): ReactElement {
   const target = buildPerformanceTarget(performance, useAppSelector(selectTargetCatalog));

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FilledButton, TextButton } from '../../components/controls/buttons';
 import { RadioRow } from '../../components/controls/RadioRow';
+import { PermissionWarning } from '../../components/reminders/PermissionWarning';
 import { showToast } from '../../components/states/toasts';
 import { chooseLead, getAvailableLeads, getFireAt, LEAD_MINUTES } from '../../domain/reminders';
 import type { ScheduleTarget } from '../../domain/scheduleTargets';
@@ -21,7 +22,6 @@ import {
 import { setReminders } from '../../store/reminders/remindersSlice';
 import { requestReminderPermission } from '../../store/reminders/reminderThunks';
 import { Column } from '../../theme/primitives';
-import { PermissionWarning } from './PermissionWarning';
 
 export function ReminderOptions({ target }: { target: ScheduleTarget }): ReactElement {
   const dispatch = useAppDispatch();

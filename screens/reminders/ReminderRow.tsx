@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Artwork } from '../../components/artwork/Artwork';
 import { MediaRow } from '../../components/lists/MediaRow';
+import { ReminderBell } from '../../components/reminders/ReminderBell';
 import type { Reminder } from '../../domain/reminders';
 import { formatTime } from '../../formatters/dates';
 import { formatTargetLocation } from '../../formatters/reminders';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AppText } from '../../theme/AppText';
-import { ReminderBell } from './ReminderBell';
 
 export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const navigation = useAppNavigation();

@@ -4,6 +4,7 @@ import { BottomSpacer } from '../../components/layout/BottomBar';
 import { StackHeader } from '../../components/layout/headers';
 import { SectionHeader } from '../../components/lists/SectionHeader';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
+import { PermissionWarning } from '../../components/reminders/PermissionWarning';
 import { MemberGate } from '../../components/states/commonStates';
 import { MessageState } from '../../components/states/MessageState';
 import { NoticeList } from '../../components/states/NoticeList';
@@ -12,14 +13,14 @@ import { getLocalDate } from '../../domain/dates';
 import type { Reminder } from '../../domain/reminders';
 import { formatRelativeDate } from '../../formatters/dates';
 import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routeParams';
+import { useTabAction } from '../../hooks/useTabAction';
 import { selectToday } from '../../store/deviceSlice';
 import { selectPendingReminders } from '../../store/reminders/reminderSelectors';
 import { Inset, Screen } from '../../theme/primitives';
-import { PermissionWarning } from './PermissionWarning';
 import { ReminderRow } from './ReminderRow';
 
-export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
+export function RemindersScreen(): ReactElement {
+  const calendarAction = useTabAction('See what’s on', 'Calendar');
   const reminders = useAppSelector(selectPendingReminders);
   const today = useAppSelector(selectToday);
 
@@ -65,10 +66,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
               icon="alarm"
               title="No reminders set"
               message="Tap Remind me on a show, or pick sets at a festival. Reminders need no signal."
-              action={{
-                label: 'See what’s on',
-                onPress: () => navigation.popTo('Tabs', { screen: 'Calendar' }),
-              }}
+              action={calendarAction}
             />
           }
           ListFooterComponent={<BottomSpacer />}

@@ -9,7 +9,7 @@ import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { MessageState } from '../../components/states/MessageState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { UnloadedScreen } from '../../components/states/UnloadedScreen';
-import { toLoadable, usePerformance } from '../../hooks/useEntities';
+import { getLoadable, usePerformance } from '../../hooks/useEntities';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routeParams';
 import type { Performance, Setlist } from '../../services/api/types';
@@ -29,7 +29,7 @@ export function SetlistScreen({ route, navigation }: ScreenProps<'Setlist'>): Re
   const { performanceId, artistId } = route.params;
   const artistsById = useAppSelector(selectArtistsById);
   const performanceLoadable = usePerformance(performanceId);
-  const setlistsLoadable = toLoadable(catalogApi.useGetPerformanceSetlistsQuery(performanceId));
+  const setlistsLoadable = getLoadable(catalogApi.useGetPerformanceSetlistsQuery(performanceId));
 
   const unloadedProps = { subject: 'this setlist', skeleton: <SetlistSkeleton /> };
   if (performanceLoadable.status !== 'ready') {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { Artwork } from '../../components/artwork/Artwork';
-import { Touchable } from '../../components/controls/Touchable';
+import { InsetRow } from '../../components/lists/InsetRow';
 import { getLocalDate } from '../../domain/dates';
 import { formatFullDate } from '../../formatters/dates';
 import { formatCount, joinDetails } from '../../formatters/text';
@@ -10,7 +9,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Performance, Setlist } from '../../services/api/types';
 import { selectArtistsById, selectVenuesById } from '../../store/catalog/catalogSelectors';
 import { AppText } from '../../theme/AppText';
-import { SCREEN_MARGIN } from '../../theme/metrics';
 import { Fill } from '../../theme/primitives';
 
 export const SETLIST_ARTWORK_SIZE = 88;
@@ -30,7 +28,7 @@ export function SetlistSummary({
   const name = artist?.name ?? performance.title;
 
   return (
-    <Target onPress={() => navigation.navigate('Artist', { artistId })}>
+    <InsetRow onPress={() => navigation.navigate('Artist', { artistId })}>
       <Artwork
         id={artistId}
         name={name}
@@ -49,13 +47,6 @@ export function SetlistSummary({
           )}
         </AppText>
       </Fill>
-    </Target>
+    </InsetRow>
   );
 }
-
-const Target = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  padding: 8px ${SCREEN_MARGIN}px;
-`;

@@ -11,7 +11,7 @@ import {
   type StoryContext,
 } from '../../formatters/stories';
 import {
-  toLoadable,
+  getLoadable,
   useAlbum,
   useArtistSummary,
   useFestival,
@@ -90,7 +90,7 @@ function FestivalShare({ subjectId }: ShareParams): ReactElement {
 /** Returns the setlist of `artistId` at the show, else the show's first. */
 function useSetlist(performanceId: string, artistId: string | undefined): Loadable<Setlist> {
   const query = catalogApi.useGetPerformanceSetlistsQuery(performanceId);
-  const setlists = toLoadable(query);
+  const setlists = getLoadable(query);
   if (setlists.status !== 'ready') {
     return setlists;
   }

@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 import { FilledButton, TextButton } from '../../components/controls/buttons';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { StackHeader } from '../../components/layout/headers';
 import { showErrorToast } from '../../components/states/toasts';
 import type { Story } from '../../formatters/stories';
+import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useServices } from '../../hooks/useServices';
 import { Column, Screen } from '../../theme/primitives';
 import { StoryImage } from './story/StoryImage';
@@ -12,15 +13,11 @@ import { StoryPreview } from './StoryPreview';
 
 /** Checked again on foreground, because Instagram can be installed or removed meanwhile. */
 function useIsInstagramAvailable(): boolean {
-  const { storySharer, onForeground } = useServices();
+  const { storySharer } = useServices();
   const [isAvailable, setIsAvailable] = useState(false);
-  useEffect(() => {
-    function updateAvailability(): void {
-      storySharer.isInstagramAvailable().then(setIsAvailable, () => setIsAvailable(false));
-    }
-    updateAvailability();
-    return onForeground(updateAvailability);
-  }, [onForeground, storySharer]);
+  useForegroundEffect(() => {
+    storySharer.isInstagramAvailable().then(setIsAvailable, () => setIsAvailable(false));
+  });
   return isAvailable;
 }
 

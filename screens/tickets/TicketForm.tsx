@@ -2,18 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ScrollView } from 'react-native';
-import styled from 'styled-components/native';
 import type { z } from 'zod';
 import { FilledButton } from '../../components/controls/buttons';
 import { FormTextField } from '../../components/inputs/TextField';
 import { BottomBar } from '../../components/layout/BottomBar';
+import { FormContent } from '../../components/layout/FormContent';
 import { DiscardEditsGuard } from '../../components/sheets/DiscardEditsGuard';
 import { ticketSchema } from '../../domain/memberForms';
 import type { TicketShow } from '../../domain/tickets';
 import { useServices } from '../../hooks/useServices';
 import type { Ticket } from '../../services/api/types';
 import { getCurrentInstant } from '../../services/system';
-import { Inset } from '../../theme/primitives';
 import { ShowField } from './ShowField';
 
 interface TicketFormProps {
@@ -66,7 +65,7 @@ export function TicketForm({
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled">
-        <Fields $gap={16}>
+        <FormContent $gap={16}>
           <ShowField
             show={showField.value}
             error={showState.error?.message}
@@ -100,7 +99,7 @@ export function TicketForm({
             label="Note"
             placeholder="Optional: who’s coming, where to meet"
           />
-        </Fields>
+        </FormContent>
       </ScrollView>
       <BottomBar>
         <FilledButton label="Save ticket" onPress={() => void saveTicket()} />
@@ -109,8 +108,3 @@ export function TicketForm({
     </>
   );
 }
-
-const Fields = styled(Inset)`
-  padding-top: 8px;
-  padding-bottom: 24px;
-`;

@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { range } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { Chip, ChipRow } from '../../components/controls/Chip';
+import { ChipRow, OptionChips } from '../../components/controls/Chip';
 import { createOptions } from '../../components/controls/choices';
 import { IconButton } from '../../components/controls/IconButton';
 import { BottomSpacer } from '../../components/layout/BottomBar';
 import { StackHeader } from '../../components/layout/headers';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
+import { SessionExpiredCard } from '../../components/states/SessionExpiredCard';
 import { CatalogGate, MemberGate } from '../../components/states/commonStates';
 import { MessageState } from '../../components/states/MessageState';
 import { NoticeList } from '../../components/states/NoticeList';
@@ -19,7 +20,6 @@ import { selectTicketsByPeriod } from '../../store/account/ticketSelectors';
 import { selectIsMember, selectTickets } from '../../store/member/memberSelectors';
 import { selectIsSyncing } from '../../store/sync/syncSlice';
 import { Screen } from '../../theme/primitives';
-import { SessionExpiredCard } from '../account/SessionExpiredCard';
 import { TicketCard } from './TicketCard';
 
 const PERIOD_OPTIONS = createOptions<TicketPeriod>({ upcoming: 'Upcoming', past: 'Past' });
@@ -64,14 +64,7 @@ function TicketList(): ReactElement {
   return (
     <>
       <ChipRow>
-        {PERIOD_OPTIONS.map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={label}
-            isSelected={value === period}
-            onPress={() => setPeriod(value)}
-          />
-        ))}
+        <OptionChips options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
       </ChipRow>
       <OfflineBanner />
       <FlashList

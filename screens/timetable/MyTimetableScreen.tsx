@@ -7,6 +7,7 @@ import { MessageState } from '../../components/states/MessageState';
 import { NoticeList } from '../../components/states/NoticeList';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTabAction } from '../../hooks/useTabAction';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { selectTimetableFestival } from '../../store/timetable/timetableSelectors';
 import { Screen } from '../../theme/primitives';
@@ -14,6 +15,7 @@ import { FestivalTimetable } from './FestivalTimetable';
 import { TimetableSkeleton } from './TimetableSkeleton';
 
 export function MyTimetableScreen({ navigation, route }: ScreenProps<'MyTimetable'>): ReactElement {
+  const festivalsAction = useTabAction('Browse festivals', 'Festivals');
   const festival = useAppSelector(state =>
     selectTimetableFestival(state, route.params?.festivalId),
   );
@@ -43,10 +45,7 @@ export function MyTimetableScreen({ navigation, route }: ScreenProps<'MyTimetabl
               icon="timeline-clock-outline"
               title="No picks yet"
               message="Open a festival and tap + on the sets you want to see."
-              action={{
-                label: 'Browse festivals',
-                onPress: () => navigation.popTo('Tabs', { screen: 'Festivals' }),
-              }}
+              action={festivalsAction}
             />
           </CatalogGate>
         </MemberGate>

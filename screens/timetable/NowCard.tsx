@@ -6,6 +6,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import type { ScheduledSlot } from '../../domain/performances';
 import { findCurrentSlots } from '../../domain/timetable';
 import { formatTime, formatTimeUntil } from '../../formatters/dates';
+import { PHASE_LABELS } from '../../formatters/performances';
 import { joinDetails } from '../../formatters/text';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectArtistsById } from '../../store/catalog/catalogSelectors';
@@ -31,7 +32,7 @@ export function NowCard({ slots, onPress }: NowCardProps): ReactElement | null {
   const sections = compact([
     runningSlot && {
       slot: runningSlot,
-      label: joinDetails('On now', `Until ${formatTime(runningSlot.endAt)}`),
+      label: joinDetails(PHASE_LABELS.running, `Until ${formatTime(runningSlot.endAt)}`),
     },
     isNextSlotNear && {
       slot: nextSlot,

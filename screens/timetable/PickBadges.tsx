@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Badge } from '../../components/controls/Badge';
+import { PhaseBadge } from '../../components/performances/PhaseBadge';
 import type { ScheduledSlot, TimePhase } from '../../domain/performances';
 import { getOverlapMinutes, type TimetableEntry } from '../../domain/timetable';
 import { formatOverlap } from '../../formatters/timetable';
@@ -19,7 +20,7 @@ export function PickBadges({ entry, phase }: PickBadgesProps): ReactElement | nu
   const { slot, overlappingSlots } = entry;
   const artistsById = useAppSelector(selectArtistsById);
   if (slot.performance.status === 'cancelled') {
-    return <Badge label="Cancelled" tone="error" />;
+    return <PhaseBadge phase="cancelled" />;
   }
   if (phase !== 'running' && overlappingSlots.length === 0) {
     return null;
@@ -33,7 +34,7 @@ export function PickBadges({ entry, phase }: PickBadgesProps): ReactElement | nu
   const unnamedCount = overlappingSlots.length - MAX_NAMED_OVERLAP_COUNT;
   return (
     <Container $gap={4}>
-      {phase === 'running' && <Badge label="On now" tone="accent" />}
+      {phase === 'running' && <PhaseBadge phase="running" />}
       {overlappingSlots.slice(0, MAX_NAMED_OVERLAP_COUNT).map((otherSlot, index) => (
         <Badge key={index} icon="alert" label={getOverlapLabel(otherSlot)} tone="warning" />
       ))}

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { IconButton } from '../../components/controls/IconButton';
 import { Touchable } from '../../components/controls/Touchable';
+import { ReminderBell } from '../../components/reminders/ReminderBell';
 import { showToast } from '../../components/states/toasts';
 import { getTimePhase, type ScheduledSlot } from '../../domain/performances';
 import { buildSlotTarget } from '../../domain/scheduleTargets';
 import { getStageIndex } from '../../domain/stageLineups';
 import type { TimetableEntry } from '../../domain/timetable';
 import { formatTimeRange } from '../../formatters/dates';
+import { PHASE_LABELS } from '../../formatters/performances';
 import { joinDetails } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -19,7 +21,6 @@ import { AppText } from '../../theme/AppText';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { Card, Fill, Row } from '../../theme/primitives';
 import { getStageColor } from '../../theme/themes';
-import { ReminderBell } from '../reminders/ReminderBell';
 import { PickBadges } from './PickBadges';
 
 interface PickCardProps {
@@ -41,7 +42,7 @@ export function PickCard({ entry, festival, hasTimes }: PickCardProps): ReactEle
     ? theme.colors.textSecondary
     : getStageColor(theme, getStageIndex(festival, slot));
 
-  function removeWithUndo(): void {
+  function removePickWithUndo(): void {
     const restorePick = dispatch(removePick(slot, festival.id));
     if (restorePick) {
       showToast(`${target.title} removed`, { label: 'Undo', onPress: restorePick });
@@ -63,7 +64,7 @@ export function PickCard({ entry, festival, hasTimes }: PickCardProps): ReactEle
               {target.title}
             </AppText>
             <AppText variant="captionStrong" numberOfLines={2} style={{ color: stageColor }}>
-              {joinDetails(slot.stage, phase === 'ended' && 'Ended')}
+              {joinDetails(slot.stage, phase === 'ended' && PHASE_LABELS.ended)}
             </AppText>
           </ArtistLink>
           {phase === 'upcoming' && !target.isCancelled && <ReminderBell target={target} />}
@@ -71,7 +72,7 @@ export function PickCard({ entry, festival, hasTimes }: PickCardProps): ReactEle
             icon="minus-box-outline"
             label={`Remove ${target.title} from my timetable`}
             color="textSecondary"
-            onPress={removeWithUndo}
+            onPress={removePickWithUndo}
           />
         </Row>
         <PickBadges entry={entry} phase={phase} />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { SessionExpiredCard } from '../../components/states/SessionExpiredCard';
+import { InsetWarningCard } from '../../components/states/WarningCard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectReminderPermission } from '../../store/reminders/remindersSlice';
 import { openReminderSettings } from '../../store/reminders/reminderThunks';
-import { SessionExpiredCard } from '../account/SessionExpiredCard';
-import { WarningCard } from '../account/WarningCard';
 
 /** Says why new updates or their pushes are not arriving. */
 export function DeliveryWarnings(): ReactElement {
@@ -15,7 +15,7 @@ export function DeliveryWarnings(): ReactElement {
       <OfflineBanner />
       <SessionExpiredCard />
       {isDenied && (
-        <WarningCard
+        <InsetWarningCard
           icon="bell-off-outline"
           title="Notifications are off on this phone"
           message="You’ll only see changes when you open Sidestage."

@@ -8,8 +8,8 @@ import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { MessageState } from '../../components/states/MessageState';
 import { PageFooter } from '../../components/states/PageFooter';
 import type { Update } from '../../domain/updates';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePages } from '../../hooks/usePages';
+import { useTabAction } from '../../hooks/useTabAction';
 import type { Page } from '../../services/api/types';
 import { updatesApi } from '../../store/updates/updatesApi';
 import { DeliveryWarnings } from './DeliveryWarnings';
@@ -41,7 +41,7 @@ function renderRow({ item: row, index }: ListRenderItemInfo<ListRow>): ReactElem
 }
 
 export function UpdateList({ firstPage }: { firstPage: Page<Update> }): ReactElement {
-  const navigation = useAppNavigation();
+  const homeAction = useTabAction('See what’s on', 'Home');
   const newIds = useMarkUpdatesRead();
   const olderPages = usePages(
     updatesApi.useGetOlderUpdatePagesInfiniteQuery(firstPage.nextCursor ?? skipToken),
@@ -66,10 +66,7 @@ export function UpdateList({ firstPage }: { firstPage: Page<Update> }): ReactEle
           icon="bell-outline"
           title="No updates yet"
           message="Star artists, venues and shows. New dates, time changes and releases land here."
-          action={{
-            label: 'See what’s on',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-          }}
+          action={homeAction}
         />
       }
       ListFooterComponent={

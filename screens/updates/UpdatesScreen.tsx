@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { StackHeader } from '../../components/layout/headers';
+import { SessionExpiredCard } from '../../components/states/SessionExpiredCard';
 import { LoadErrorState, MemberGate } from '../../components/states/commonStates';
 import { RowsSkeleton } from '../../components/states/skeletons';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -14,7 +15,6 @@ import {
   selectHasUpdatesRefreshFailed,
 } from '../../store/updates/updatesSlice';
 import { Screen } from '../../theme/primitives';
-import { SessionExpiredCard } from '../account/SessionExpiredCard';
 import { UpdateList } from './UpdateList';
 
 function selectHasLoadFailed(state: RootState): boolean {

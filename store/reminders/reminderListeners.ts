@@ -14,7 +14,7 @@ import {
   selectTrackedTargetsById,
   untrackTarget,
 } from './remindersSlice';
-import { followCatalogChanges, setDefaultReminders } from './reminderThunks';
+import { reconcileCatalogChanges, setDefaultReminders } from './reminderThunks';
 
 const SCHEDULING_FAILURE_MESSAGE =
   'Your phone couldn’t set every reminder. Reopen Sidestage to try again.';
@@ -56,7 +56,7 @@ export function addReminderListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: completeSync,
-    effect: (_action, { dispatch }) => dispatch(followCatalogChanges()),
+    effect: (_action, { dispatch }) => dispatch(reconcileCatalogChanges()),
   });
 
   const planMutex = new Mutex();

@@ -65,7 +65,7 @@ export function openReminderSettings(): AppThunk<Promise<void>> {
 }
 
 /** Updates the tracked targets from the catalog and announces the changes. Requires a completed sync. */
-export function followCatalogChanges(): AppThunk {
+export function reconcileCatalogChanges(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     const now = selectNow(state);

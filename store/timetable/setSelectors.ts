@@ -1,4 +1,4 @@
-import { getTimePhase, type ShowState } from '../../domain/performances';
+import { getTimePhase, type ShowPhase } from '../../domain/performances';
 import { findOverlappingSlots, getOverlapMinutes } from '../../domain/timetable';
 import { formatPickOverlaps, type PickOverlap } from '../../formatters/timetable';
 import type { LineupSlot } from '../../services/api/types';
@@ -11,7 +11,7 @@ import type { RootState } from '../types';
 export interface SetState {
   artistName: string;
   genre: string;
-  phase: ShowState;
+  phase: ShowPhase;
   isFavorite: boolean;
   isPicked: boolean;
   /** False for a set that is cancelled, or too old to be synced, unless there is a pick to remove. */

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { MenuRow } from '../../../components/lists/MenuRow';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { InsetWarningCard } from '../../../components/states/WarningCard';
 import { LEAD_MINUTES } from '../../../domain/reminders';
 import { formatLeadTime } from '../../../formatters/reminders';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -10,7 +11,6 @@ import { openReminderSettings } from '../../../store/reminders/reminderThunks';
 import { enqueueWrite } from '../../../store/writeQueue/writeQueueSlice';
 import { Divider, Inset } from '../../../theme/primitives';
 import { ToggleRow } from '../ToggleRow';
-import { WarningCard } from '../WarningCard';
 import { useAreNotificationsDenied } from './useAreNotificationsDenied';
 
 const LEAD_OPTIONS = LEAD_MINUTES.map(value => ({ value, label: formatLeadTime(value) }));
@@ -28,7 +28,7 @@ export function NotificationSettings({ user }: { user: User }): ReactElement {
     <>
       <SectionHeader title="Notifications" />
       {isDenied && (
-        <WarningCard
+        <InsetWarningCard
           icon="bell-off-outline"
           title="Notifications are off on this phone"
           message="Reminders and updates can’t reach you until you allow them."

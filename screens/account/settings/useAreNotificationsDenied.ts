@@ -1,20 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useForegroundEffect } from '../../../hooks/useForegroundEffect';
 import { useServices } from '../../../hooks/useServices';
 
 /** Reads the permission again on foreground, which follows the system's prompt and its settings. */
 export function useAreNotificationsDenied(): boolean {
-  const { onForeground, reminderScheduler } = useServices();
+  const { reminderScheduler } = useServices();
   const [isDenied, setIsDenied] = useState(false);
 
-  useEffect(() => {
-    function readPermission(): void {
-      void reminderScheduler
-        .getPermission()
-        .then(permission => setIsDenied(permission === 'notificationsDenied'));
-    }
-    readPermission();
-    return onForeground(readPermission);
-  }, [onForeground, reminderScheduler]);
+  useForegroundEffect(() => {
+    void reminderScheduler
+      .getPermission()
+      .then(permission => setIsDenied(permission === 'notificationsDenied'));
+  });
 
   return isDenied;
 }

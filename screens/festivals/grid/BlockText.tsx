@@ -31,7 +31,7 @@ export function BlockText({ block, set, scrollY }: BlockTextProps): ReactElement
   const hasOverlap = set.overlapText !== null;
   const isOverlapShown = hasOverlap && heightAboveOverlap >= 2 * NAME_LINE_HEIGHT;
   const nameHeight = isOverlapShown ? heightAboveOverlap : freeHeight;
-  const isOver = set.phase === 'ended' || set.phase === 'cancelled';
+  const isDimmed = set.phase === 'ended' || set.phase === 'cancelled';
   const getColor = (color: ColorName): ColorName => (set.isPicked ? 'background' : color);
 
   const translateY = useMemo(() => {
@@ -49,7 +49,7 @@ export function BlockText({ block, set, scrollY }: BlockTextProps): ReactElement
       <View style={styles.row}>
         <AppText
           variant="captionStrong"
-          color={getColor(isOver ? 'textSecondary' : 'textPrimary')}
+          color={getColor(isDimmed ? 'textSecondary' : 'textPrimary')}
           numberOfLines={Math.max(1, Math.floor(nameHeight / NAME_LINE_HEIGHT))}
           style={set.phase === 'cancelled' && styles.cancelled}
         >

@@ -5,7 +5,9 @@ import styled, { useTheme } from 'styled-components/native';
 import { Badge } from '../../../components/controls/Badge';
 import { Icon } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
+import { PhaseBadge } from '../../../components/performances/PhaseBadge';
 import { formatMinutes, formatTime } from '../../../formatters/dates';
+import { PHASE_LABELS } from '../../../formatters/performances';
 import { joinDetails } from '../../../formatters/text';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -16,12 +18,12 @@ import { AppText } from '../../../theme/AppText';
 import { MIN_TARGET_SIZE, RADIUS } from '../../../theme/metrics';
 import { Fill, Inset, Row, WrappingRow } from '../../../theme/primitives';
 import { getStageColor } from '../../../theme/themes';
-import { describeSet, formatPickLabel, PHASE_LABELS } from '../describeSet';
+import { describeSet, formatPickLabel } from '../describeSet';
 import { useSetState } from '../useSetState';
 
 const MAX_TIME_FONT_SCALE = 1.3;
 
-function SetTimes({ slot, isOver }: { slot: LineupSlot; isOver: boolean }): ReactElement {
+function SetTimes({ slot, isDimmed }: { slot: LineupSlot; isDimmed: boolean }): ReactElement {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
   const startTime = formatTime(slot.startAt);
   const hasDayPeriod = startTime.length > '00:00'.length;
@@ -29,7 +31,7 @@ function SetTimes({ slot, isOver }: { slot: LineupSlot; isOver: boolean }): Reac
     <View style={{ minWidth: (hasDayPeriod ? 76 : 48) * fontScale }}>
       <AppText
         variant="bodyStrong"
-        color={isOver ? 'textSecondary' : 'textPrimary'}
+        color={isDimmed ? 'textSecondary' : 'textPrimary'}
         maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
       >
         {startTime}
@@ -48,7 +50,7 @@ function SetMarks({ slot, set }: { slot: LineupSlot; set: SetState }): ReactElem
   const details = joinDetails(phase !== 'running' && PHASE_LABELS[phase], !overlapText && summary);
   return (
     <Marks $gap={8}>
-      {phase === 'running' && <Badge label={PHASE_LABELS.running} tone="accent" />}
+      {phase === 'running' && <PhaseBadge phase="running" />}
       {details ? (
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {details}
@@ -85,7 +87,7 @@ export const SetRow = memo(function SetRow({
   const dispatch = useAppDispatch();
   const theme = useTheme();
   const set = useSetState(slot, isCancelled);
-  const isOver = isCancelled || set.phase === 'ended';
+  const isDimmed = isCancelled || set.phase === 'ended';
   const barColor = set.isPicked ? getStageColor(theme, stageIndex) : theme.colors.divider;
 
   return (
@@ -96,13 +98,13 @@ export const SetRow = memo(function SetRow({
           aria-label={`${set.artistName}, ${describeSet(slot, set)}`}
           onPress={() => navigation.navigate('Artist', { artistId: slot.artistId })}
         >
-          <SetTimes slot={slot} isOver={isOver} />
+          <SetTimes slot={slot} isDimmed={isDimmed} />
           <StageBar style={{ backgroundColor: barColor }} />
           <Fill>
             <Row $gap={4}>
               <AppText
                 variant="bodyStrong"
-                color={isOver ? 'textSecondary' : 'textPrimary'}
+                color={isDimmed ? 'textSecondary' : 'textPrimary'}
                 numberOfLines={3}
                 style={isCancelled && styles.cancelled}
               >

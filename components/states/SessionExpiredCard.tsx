@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsSessionExpired } from '../../store/session/sessionSlice';
 import { EXPIRED_SESSION_PROMPT, openSignInPrompt } from '../../store/session/signInPromptSlice';
 import { selectQueuedWrites } from '../../store/writeQueue/writeQueueSlice';
-import { WarningCard } from './WarningCard';
+import { InsetWarningCard } from './WarningCard';
 
 export function SessionExpiredCard(): ReactElement | null {
   const dispatch = useAppDispatch();
@@ -14,7 +14,7 @@ export function SessionExpiredCard(): ReactElement | null {
     return null;
   }
   return (
-    <WarningCard
+    <InsetWarningCard
       icon="account-clock-outline"
       title="Your sign-in has expired"
       message={

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { TextButton } from '../../components/controls/buttons';
 import { PERMISSION_EXPLANATIONS } from '../../formatters/reminders';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
@@ -8,8 +7,7 @@ import {
   selectPendingReminders,
 } from '../../store/reminders/reminderSelectors';
 import { openReminderSettings } from '../../store/reminders/reminderThunks';
-import { AppText } from '../../theme/AppText';
-import { Card } from '../../theme/primitives';
+import { WarningCard } from '../states/WarningCard';
 
 /** Explains a denied permission while there are reminders that it affects. */
 export function PermissionWarning(): ReactElement | null {
@@ -20,26 +18,18 @@ export function PermissionWarning(): ReactElement | null {
     return null;
   }
 
-  const { title, message } = PERMISSION_EXPLANATIONS[deniedPermission];
   return (
-    <Container>
-      <AppText variant="captionStrong" color="warning">
-        {title}
-      </AppText>
-      <AppText variant="caption">{message}</AppText>
-      <TextButton
-        icon="cog-outline"
-        label="Open settings"
-        color="warning"
-        onPress={() => void dispatch(openReminderSettings())}
-      />
-    </Container>
+    <SpacedWarningCard
+      {...PERMISSION_EXPLANATIONS[deniedPermission]}
+      action={{
+        icon: 'cog-outline',
+        label: 'Open settings',
+        onPress: () => void dispatch(openReminderSettings()),
+      }}
+    />
   );
 }
 
-const Container = styled(Card)`
-  align-items: flex-start;
+const SpacedWarningCard = styled(WarningCard)`
   margin: 4px 0 8px;
-  padding-bottom: 0;
-  background-color: ${({ theme }) => theme.colors.warningSurface};
 `;

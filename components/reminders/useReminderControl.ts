@@ -1,4 +1,4 @@
-import type { IconName } from '../../components/controls/Icon';
+import type { IconName } from '../controls/Icon';
 import type { ScheduleTarget } from '../../domain/scheduleTargets';
 import { PERMISSION_EXPLANATIONS } from '../../formatters/reminders';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Icon } from '../../components/controls/Icon';
-import { Touchable } from '../../components/controls/Touchable';
+import { Icon } from '../controls/Icon';
+import { Touchable } from '../controls/Touchable';
 import type { ScheduleTarget } from '../../domain/scheduleTargets';
 import { AppText } from '../../theme/AppText';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
