@@ -17,8 +17,8 @@ import { editorApi } from '../../store/editor/editorApi';
 import { AppText } from '../../theme/AppText';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { Card, Screen, WrappingRow } from '../../theme/primitives';
-import { EditorGate } from './shared/EditorGate';
-import { PagedList } from './shared/PagedList';
+import { EditorGate } from './parts/EditorGate';
+import { PagedList } from './parts/PagedList';
 
 type Feedback = ApiSchemas['Feedback'];
 

@@ -17,8 +17,8 @@ import type { EntityType } from '../../services/api/types';
 import { editorApi } from '../../store/editor/editorApi';
 import { AppText } from '../../theme/AppText';
 import { Card, Column, Inset, Row, Screen } from '../../theme/primitives';
-import { EditorGate } from './shared/EditorGate';
-import { ENTITY_ICONS } from './shared/entityIcons';
+import { EditorGate } from './parts/EditorGate';
+import { ENTITY_ICONS } from './parts/entityIcons';
 
 const SHORTCUT_TYPES: EntityType[] = ['album', 'performance', 'festival'];
 

@@ -3,7 +3,7 @@ import type { ScreenProps } from '../../navigation/routeParams';
 import { ENTITY_TYPES } from '../../store/api/catalogApi';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { EntityList } from './list/EntityList';
-import { EditorGate } from './shared/EditorGate';
+import { EditorGate } from './parts/EditorGate';
 
 export function EditorListScreen({ route }: ScreenProps<'EditorList'>): ReactElement {
   const { entityType } = route.params;

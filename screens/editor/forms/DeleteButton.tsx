@@ -10,7 +10,7 @@ import { editorApi } from '../../../store/editor/editorApi';
 import { getQueryFailure } from '../../../store/editor/getQueryFailure';
 import { AppText } from '../../../theme/AppText';
 import { Column } from '../../../theme/primitives';
-import { usePrompt } from '../shared/usePrompt';
+import { usePrompt } from '../parts/usePrompt';
 
 const PERMANENCE_WARNING = 'This can’t be undone.';
 

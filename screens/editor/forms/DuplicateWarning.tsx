@@ -10,8 +10,8 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { editorApi } from '../../../store/editor/editorApi';
 import { AppText } from '../../../theme/AppText';
 import { Fill, Row } from '../../../theme/primitives';
-import { SummaryArtwork } from '../shared/SummaryArtwork';
-import { WarningCard } from '../shared/WarningCard';
+import { SummaryArtwork } from '../parts/SummaryArtwork';
+import { WarningCard } from '../parts/WarningCard';
 import type { TextDescriptor } from './fieldDescriptors';
 
 interface DuplicateWarningProps<Values extends FieldValues> {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../theme/AppText';
-import { PromptSheet } from '../shared/PromptSheet';
-import type { Prompt } from '../shared/usePrompt';
+import { PromptSheet } from '../parts/PromptSheet';
+import type { Prompt } from '../parts/usePrompt';
 import { ChangeReview } from './ChangeReview';
 import type { FieldChange } from './describeChanges';
 

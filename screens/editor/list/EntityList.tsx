@@ -16,9 +16,9 @@ import { usePages } from '../../../hooks/usePages';
 import type { EntityType } from '../../../services/api/types';
 import { editorApi } from '../../../store/editor/editorApi';
 import { Screen } from '../../../theme/primitives';
-import { DraftOfferSheet } from '../shared/DraftOfferSheet';
-import { ENTITY_ICONS } from '../shared/entityIcons';
-import { PagedList } from '../shared/PagedList';
+import { DraftOfferSheet } from '../parts/DraftOfferSheet';
+import { ENTITY_ICONS } from '../parts/entityIcons';
+import { PagedList } from '../parts/PagedList';
 import { EntityListRow } from './EntityListRow';
 import { usePublishToggle } from './usePublishToggle';
 

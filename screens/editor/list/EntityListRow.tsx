@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { AppText } from '../../../theme/AppText';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { Row } from '../../../theme/primitives';
-import { SUMMARY_ARTWORK_SIZE, SummaryRow } from '../shared/SummaryRow';
+import { SUMMARY_ARTWORK_SIZE, SummaryRow } from '../parts/SummaryRow';
 
 interface EntityListRowProps {
   summary: EntitySummary;

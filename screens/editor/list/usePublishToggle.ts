@@ -2,8 +2,8 @@ import { showErrorToast, showToast } from '../../../components/states/toasts';
 import type { EntitySummary } from '../../../domain/editor/types';
 import { editorApi } from '../../../store/editor/editorApi';
 import { getQueryFailure } from '../../../store/editor/getQueryFailure';
-import { useDraftOffer, type DraftOffer } from '../shared/useDraftOffer';
-import { usePrompt, type Prompt } from '../shared/usePrompt';
+import { useDraftOffer, type DraftOffer } from '../parts/useDraftOffer';
+import { usePrompt, type Prompt } from '../parts/usePrompt';
 
 interface PublishToggle {
   togglePublished: (summary: EntitySummary) => Promise<void>;

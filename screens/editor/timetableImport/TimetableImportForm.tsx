@@ -16,7 +16,7 @@ import { editorApi } from '../../../store/editor/editorApi';
 import { getQueryFailure } from '../../../store/editor/getQueryFailure';
 import { AppText } from '../../../theme/AppText';
 import { Card, Fill, Inset, Row } from '../../../theme/primitives';
-import { useExit } from '../shared/useExit';
+import { useExit } from '../parts/useExit';
 import { ImportPreview } from './ImportPreview';
 
 const MAX_TEXT_LENGTH = INPUT_LIMITS.TimetableImportInput.timetableText.maxLength;

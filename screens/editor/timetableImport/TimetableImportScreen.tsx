@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { UnloadedScreen } from '../../../components/states/UnloadedScreen';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import { FormSkeleton } from '../forms/FormSkeleton';
-import { EditorGate } from '../shared/EditorGate';
-import { useEntityDetail } from '../shared/useEntityDetail';
+import { EditorGate } from '../parts/EditorGate';
+import { useEntityDetail } from '../parts/useEntityDetail';
 import { TimetableImportForm } from './TimetableImportForm';
 
 function TimetableImport({ festivalId }: { festivalId: string }): ReactElement {

@@ -8,8 +8,8 @@ import { usePages } from '../../../../hooks/usePages';
 import { editorApi } from '../../../../store/editor/editorApi';
 import { AppText } from '../../../../theme/AppText';
 import { Column } from '../../../../theme/primitives';
-import { FullBleed } from '../../shared/FullBleed';
-import { SummaryRow } from '../../shared/SummaryRow';
+import { FullBleed } from '../../parts/FullBleed';
+import { SummaryRow } from '../../parts/SummaryRow';
 import type { FormFooterProps } from '../formDefinition';
 
 /** The API's largest page. */

@@ -5,7 +5,7 @@ import { formatTimeZoneNote } from '../../../../formatters/editor';
 import { formatCount } from '../../../../formatters/text';
 import { AppText } from '../../../../theme/AppText';
 import { WrappingRow } from '../../../../theme/primitives';
-import { WarningCard } from '../../shared/WarningCard';
+import { WarningCard } from '../../parts/WarningCard';
 import { useApplyEdits } from '../fields/useField';
 import { moveLineup } from './performanceEdits';
 import type { PerformanceValues } from './performanceSchema';

@@ -7,7 +7,7 @@ import { Touchable } from '../../../../components/controls/Touchable';
 import { AppText } from '../../../../theme/AppText';
 import { RADIUS } from '../../../../theme/metrics';
 import { Fill } from '../../../../theme/primitives';
-import { usePrompt } from '../../shared/usePrompt';
+import { usePrompt } from '../../parts/usePrompt';
 import type { ImageDescriptor } from '../fieldDescriptors';
 import { ImageSourceSheet, type ImageSourcePrompt } from './ImageSourceSheet';
 import { useField } from './useField';

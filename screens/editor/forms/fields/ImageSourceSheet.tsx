@@ -5,7 +5,7 @@ import { TextField } from '../../../../components/inputs/TextField';
 import { Sheet } from '../../../../components/sheets/Sheet';
 import { parseImageUrl } from '../../../../domain/editor/webLinks';
 import { Column } from '../../../../theme/primitives';
-import type { Prompt } from '../../shared/usePrompt';
+import type { Prompt } from '../../parts/usePrompt';
 import { URL_INPUT_PROPS } from '../fieldDescriptors';
 
 /** Its content is the current image's URL. */

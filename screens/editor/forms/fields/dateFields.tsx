@@ -17,7 +17,7 @@ import { useServices } from '../../../../hooks/useServices';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { selectToday } from '../../../../store/deviceSlice';
 import { Column } from '../../../../theme/primitives';
-import { FullBleed } from '../../shared/FullBleed';
+import { FullBleed } from '../../parts/FullBleed';
 import type { DateDescriptor, DateTimeDescriptor } from '../fieldDescriptors';
 import { useField } from './useField';
 

@@ -9,7 +9,7 @@ import type { EntitySummary } from '../../../../domain/editor/types';
 import { formatReferenceWarning } from '../../../../formatters/editor';
 import { AppText } from '../../../../theme/AppText';
 import { Column, Fill, Row } from '../../../../theme/primitives';
-import { SummaryArtwork } from '../../shared/SummaryArtwork';
+import { SummaryArtwork } from '../../parts/SummaryArtwork';
 import type { ReferenceDescriptor, ReferenceListDescriptor } from '../fieldDescriptors';
 import { EntityPicker } from '../picker/EntityPicker';
 import { useField } from './useField';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { TextButton } from '../../../../components/controls/buttons';
 import { Sheet, type SheetProps } from '../../../../components/sheets/Sheet';
 import { Inset, WrappingRow } from '../../../../theme/primitives';
-import { WarningCard } from '../../shared/WarningCard';
+import { WarningCard } from '../../parts/WarningCard';
 import { InlineCreateForm, type CreationRequest } from './InlineCreateForm';
 import { PickerList, type PickerListProps } from './PickerList';
 

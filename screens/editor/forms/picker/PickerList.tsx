@@ -17,8 +17,8 @@ import { usePages } from '../../../../hooks/usePages';
 import type { EntityType } from '../../../../services/api/types';
 import { editorApi } from '../../../../store/editor/editorApi';
 import { Fill, Inset } from '../../../../theme/primitives';
-import { PagedList } from '../../shared/PagedList';
-import { SummaryRow } from '../../shared/SummaryRow';
+import { PagedList } from '../../parts/PagedList';
+import { SummaryRow } from '../../parts/SummaryRow';
 import type { CreationRequest } from './InlineCreateForm';
 
 export interface PickerListProps {

@@ -9,7 +9,7 @@ import { normalizeSearchText } from '../../../../domain/normalizeSearchText';
 import { formatCount, joinDetails } from '../../../../formatters/text';
 import { AppText } from '../../../../theme/AppText';
 import { Column } from '../../../../theme/primitives';
-import { FullBleed } from '../../shared/FullBleed';
+import { FullBleed } from '../../parts/FullBleed';
 import type { RowsDescriptor } from '../fieldDescriptors';
 import { ValueField } from '../fields/ValueField';
 import { EditableRow } from './EditableRow';
