@@ -20,7 +20,14 @@
         scrollbar-width: none;
       }
       #root {
+        position: relative;
+        overflow: clip;
         display: flex;
+      }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its lists would render every row. */
+      [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
       }
       .workbench {
         flex: 1;
