@@ -53,7 +53,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
   useEffect(() => {
     const pendingStore = createStore(services, showErrorToast);
     void pendingStore.then(setStore);
-    return () => void pendingStore.then(createdStore => createdStore.close());
+    return () => void pendingStore.then(createdStore => createdStore.closeStore());
   }, [services]);
 
   if (!store || !(areFontsLoaded || fontError)) {

@@ -1,13 +1,8 @@
-import { buildPerformance, buildSlot, TEST_NOW } from '../test/builders';
+import { buildPerformance, buildSlot, buildTimeRange, TEST_NOW } from '../test/builders';
 import { getPastSlots } from './artistHistory';
 
 function buildSlotOn(date, fields = {}) {
-  return buildSlot({
-    id: date,
-    startAt: `${date}T15:00:00.000Z`,
-    endAt: `${date}T16:00:00.000Z`,
-    ...fields,
-  });
+  return buildSlot({ id: date, ...buildTimeRange(date, '15:00', '16:00'), ...fields });
 }
 
 function getPastSlotIds(...performanceFields) {

@@ -1,5 +1,12 @@
 import { range } from 'es-toolkit';
-import { buildArtist, buildPerformance, buildSlot, buildVenue, TEST_NOW } from '../test/builders';
+import {
+  buildArtist,
+  buildPerformance,
+  buildSlot,
+  buildTimeRange,
+  buildVenue,
+  TEST_NOW,
+} from '../test/builders';
 import { buildSearchIndex, searchCatalog } from './catalogSearch';
 
 function runSearch(query, catalog) {
@@ -17,12 +24,7 @@ function findPerformanceIds(query, catalog) {
 }
 
 function buildPerformanceOn(date, fields = {}) {
-  return buildPerformance({
-    id: date,
-    startAt: `${date}T18:00:00.000Z`,
-    endAt: `${date}T22:00:00.000Z`,
-    ...fields,
-  });
+  return buildPerformance({ id: date, ...buildTimeRange(date, '18:00'), ...fields });
 }
 
 test.each([

@@ -1,5 +1,12 @@
 import { buildFestival } from '../test/builders';
-import { buildDays, buildSet, FRIDAY, getInstant, SATURDAY, SUNDAY } from '../test/festivalSets';
+import {
+  buildDays,
+  buildSet,
+  FRIDAY,
+  getFestivalInstant,
+  SATURDAY,
+  SUNDAY,
+} from '../test/festivalBuilders';
 import { listDates } from './dates';
 import {
   getFestivalDate,
@@ -47,18 +54,20 @@ describe('getOpeningDate', () => {
   ]);
 
   test.each([
-    ['the first day before the festival', getInstant('12:00', '2027-05-01'), FRIDAY],
-    ['Friday at 00:40 on Saturday', getInstant('00:40', SATURDAY), FRIDAY],
-    ['Friday while its last set runs past 06:00', getInstant('06:30', SATURDAY), FRIDAY],
-    ['the next day with sets on a day without', getInstant('12:00', SATURDAY), SUNDAY],
-    ['the running day after its last set', getInstant('23:00', SUNDAY), SUNDAY],
-    ['the first day after the festival', getInstant('12:00', '2027-05-25'), FRIDAY],
+    ['the first day before the festival', getFestivalInstant('12:00', '2027-05-01'), FRIDAY],
+    ['Friday at 00:40 on Saturday', getFestivalInstant('00:40', SATURDAY), FRIDAY],
+    ['Friday while its last set runs past 06:00', getFestivalInstant('06:30', SATURDAY), FRIDAY],
+    ['the next day with sets on a day without', getFestivalInstant('12:00', SATURDAY), SUNDAY],
+    ['the running day after its last set', getFestivalInstant('23:00', SUNDAY), SUNDAY],
+    ['the first day after the festival', getFestivalInstant('12:00', '2027-05-25'), FRIDAY],
   ])('returns %s', (_description, now, expected) => {
     expect(getOpeningDate(festival, days, 'UTC', now)).toBe(expected);
   });
 
   test('returns the running day of a festival without sets', () => {
-    expect(getOpeningDate(festival, [], 'UTC', getInstant('12:00', SATURDAY))).toBe(SATURDAY);
+    expect(getOpeningDate(festival, [], 'UTC', getFestivalInstant('12:00', SATURDAY))).toBe(
+      SATURDAY,
+    );
   });
 });
 

@@ -1,19 +1,19 @@
 import fc from 'fast-check';
-import { buildNamedSlot, buildTrackedTarget, getFridayInstant } from '../test/timetableFixtures';
+import { buildNamedSlot, buildTrackedTarget, getFestivalInstant } from '../test/festivalBuilders';
 import { MAX_SCHEDULED_COUNT, planReminders } from './reminderPlan';
 
 const target = buildTrackedTarget(buildNamedSlot('A', '19:00-19:40'));
-const dueNotification = { id: 'A', fireAt: getFridayInstant('18:50') };
+const dueNotification = { id: 'A', fireAt: getFestivalInstant('18:50') };
 
 test('leaves a due notification that the system has not delivered', () => {
-  expect(planReminders([target], [dueNotification], getFridayInstant('18:55'))).toEqual({
+  expect(planReminders([target], [dueNotification], getFestivalInstant('18:55'))).toEqual({
     reminders: [],
     obsoleteNotificationIds: [],
   });
 });
 
 test('cancels an undelivered notification once its set has ended', () => {
-  const plan = planReminders([target], [dueNotification], getFridayInstant('19:40'));
+  const plan = planReminders([target], [dueNotification], getFestivalInstant('19:40'));
 
   expect(plan.obsoleteNotificationIds).toEqual(['A']);
 });
@@ -21,7 +21,7 @@ test('cancels an undelivered notification once its set has ended', () => {
 test('cancels an undelivered notification whose reminder was removed', () => {
   const targets = [{ ...target, leadMin: null }];
 
-  const plan = planReminders(targets, [dueNotification], getFridayInstant('18:55'));
+  const plan = planReminders(targets, [dueNotification], getFestivalInstant('18:55'));
 
   expect(plan.obsoleteNotificationIds).toEqual(['A']);
 });
@@ -33,7 +33,11 @@ test.each([
 ])('derives the stage move when the previous pick %s', (_case, fields, expectedGapMinutes) => {
   const nextTarget = buildTrackedTarget(buildNamedSlot('B', '19:45-20:30', 'Stage B'));
 
-  const plan = planReminders([{ ...target, ...fields }, nextTarget], [], getFridayInstant('12:00'));
+  const plan = planReminders(
+    [{ ...target, ...fields }, nextTarget],
+    [],
+    getFestivalInstant('12:00'),
+  );
 
   expect(plan.reminders.at(-1).stageMove?.gapMinutes).toBe(expectedGapMinutes);
 });
@@ -55,8 +59,8 @@ describe('for any targets that changed since an earlier plan', () => {
     .map(([rows, elapsedMinutes]) => {
       const earlierTargets = rows.map(([fields], index) => buildTarget(fields, index));
       const targets = rows.map(([fields, edits], index) => buildTarget(edits ?? fields, index));
-      const scheduled = planReminders(earlierTargets, [], getFridayInstant('11:00')).reminders;
-      const now = getFridayInstant(`11:${elapsedMinutes}`);
+      const scheduled = planReminders(earlierTargets, [], getFestivalInstant('11:00')).reminders;
+      const now = getFestivalInstant(`11:${elapsedMinutes}`);
       return { targets, scheduled, now, plan: planReminders(targets, scheduled, now) };
     });
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildFestival } from '../test/builders';
-import { buildDays, buildSet, FRIDAY, getInstant } from '../test/festivalSets';
+import { buildDays, buildSet, FRIDAY, getFestivalInstant } from '../test/festivalBuilders';
 import { buildStageGrid, findInRange } from './stageGrid';
 import { buildStageLineups } from './stageLineups';
 
@@ -22,13 +22,13 @@ test('returns null for a day without sets', () => {
 test('covers the sets with whole hours', () => {
   const grid = buildGrid([buildSet('A', '23:30-24:10')]);
 
-  expect(grid.hours).toEqual([getInstant('23:00'), getInstant('24:00')]);
+  expect(grid.hours).toEqual([getFestivalInstant('23:00'), getFestivalInstant('24:00')]);
 });
 
 test('starts on a whole hour of a device in a half-hour zone', () => {
   setTimeZone('Asia/Kolkata');
 
-  expect(buildGrid([buildSet('A', '12:00-13:00')]).startAt).toBe(getInstant('11:30'));
+  expect(buildGrid([buildSet('A', '12:00-13:00')]).startAt).toBe(getFestivalInstant('11:30'));
 });
 
 test('positions a block by its times', () => {
@@ -73,13 +73,13 @@ describe('for any sets', () => {
       ),
     );
 
-  function checkProperty(assertGrid) {
+  function assertProperty(assertGrid) {
     const property = fc.property(setsArbitrary, sets => assertGrid(buildGrid(sets), sets));
     fc.assert(property, { seed: 1 });
   }
 
   test('each set has a block that is large enough to tap', () => {
-    checkProperty((grid, sets) => {
+    assertProperty((grid, sets) => {
       const blocks = getBlocks(grid).filter(({ width, height }) => Math.min(width, height) >= 44);
 
       expect(blocks).toHaveLength(sets.length);
@@ -87,7 +87,7 @@ describe('for any sets', () => {
   });
 
   test('no block covers another', () => {
-    checkProperty(grid => {
+    assertProperty(grid => {
       for (const block of getBlocks(grid)) {
         const intersectingBlocks = findInRange(getBlocks(grid), block).filter(
           ({ top, height }) => top < block.top + block.height && block.top < top + height,
@@ -99,7 +99,7 @@ describe('for any sets', () => {
   });
 
   test('no block extends past the grid', () => {
-    checkProperty(grid => {
+    assertProperty(grid => {
       const overflowingBlocks = getBlocks(grid).filter(
         ({ left, top, width, height }) => left + width > grid.width || top + height > grid.height,
       );

@@ -1,5 +1,5 @@
 import { buildFestival } from '../test/builders';
-import { buildDays, buildSet, FRIDAY, SATURDAY, SUNDAY } from '../test/festivalSets';
+import { buildDays, buildSet, FRIDAY, SATURDAY, SUNDAY } from '../test/festivalBuilders';
 import {
   buildStageLineups,
   findOtherDateWithSets,

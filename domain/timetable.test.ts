@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { range, sortBy } from 'es-toolkit';
-import { buildNamedSlot, getFridayInstant } from '../test/timetableFixtures';
+import { buildNamedSlot, getFestivalInstant } from '../test/festivalBuilders';
 import {
   buildTimetable,
   findCurrentSlots,
@@ -59,7 +59,7 @@ describe('findCurrentSlots', () => {
     ['24:40', 'C', undefined],
     ['25:15', undefined, undefined],
   ])('at %s the running slot is %s and the next is %s', (time, runningId, nextId) => {
-    const { runningSlot, nextSlot } = findCurrentSlots(slots, getFridayInstant(time));
+    const { runningSlot, nextSlot } = findCurrentSlots(slots, getFestivalInstant(time));
 
     expect([runningSlot?.id, nextSlot?.id]).toEqual([runningId, nextId]);
   });

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { test as baseTest, expect } from './support/fixtures';
+import { getClockState } from './support/phone';
 
 const TIMETABLE_ROWS = [
   ...range(8, 19).map(hour => `Warmup ${hour},Stage A,Friday,${hour}:00,${hour}:40`),
@@ -22,7 +23,7 @@ const test = baseTest.extend({
 });
 
 function getDeviceAt(date, time) {
-  return { clockOffsetMs: Date.parse(`${date}T${time}Z`) - Date.now() };
+  return getClockState(`${date}T${time}Z`);
 }
 
 async function swipeLeft(page) {

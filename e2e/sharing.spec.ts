@@ -11,20 +11,16 @@ function getStoryImage(page) {
   return page.getByRole('img', { name: /^Story image/ });
 }
 
-function pollSharedStories(phone) {
-  return expect.poll(async () => (await phone.getDeviceState()).sharedStories);
-}
-
 /** Returns the story's text that Instagram's controls would cover. */
 function findTextOutsideSafeZone(page) {
   const safeZone = { top: STORY_INSETS.top, bottom: STORY_SIZE.height - STORY_INSETS.bottom };
   return getStoryImage(page).evaluate((story, { top, bottom }) => {
     const storyBox = story.getBoundingClientRect();
-    const toStoryY = y => Math.round(((y - storyBox.top) * story.offsetHeight) / storyBox.height);
+    const getStoryY = y => Math.round(((y - storyBox.top) * story.offsetHeight) / storyBox.height);
     return [...story.querySelectorAll('[dir=auto]')]
       .filter(text => {
         const textBox = text.getBoundingClientRect();
-        return toStoryY(textBox.top) < top || toStoryY(textBox.bottom) > bottom;
+        return getStoryY(textBox.top) < top || getStoryY(textBox.bottom) > bottom;
       })
       .map(text => text.textContent);
   }, safeZone);
@@ -79,7 +75,7 @@ for (const [subjectType, createSubject] of Object.entries(SUBJECT_FACTORIES)) {
 
     await expect(getStoryImage(page)).toContainText(LONG_TITLE);
     expect(await findTextOutsideSafeZone(page)).toEqual([]);
-    await pollSharedStories(phone).toEqual([{ destination: 'instagram' }]);
+    await phone.pollDeviceState('sharedStories').toEqual([{ destination: 'instagram' }]);
   });
 }
 
@@ -89,7 +85,7 @@ test('uses the system share sheet without Instagram', async ({ backend, phone })
 
   await phone.getButton('Share image').click();
 
-  await pollSharedStories(phone).toEqual([{ destination: 'shareSheet' }]);
+  await phone.pollDeviceState('sharedStories').toEqual([{ destination: 'shareSheet' }]);
 });
 
 test('keeps the story’s layout size on a small phone', async ({ page, backend, phone }) => {
@@ -133,5 +129,5 @@ test('shares offline with the fallback tile for uncached artwork', async ({
   await phone.getButton(INSTAGRAM_BUTTON).click();
 
   await expect(getStoryImage(page)).toContainText('FR');
-  await pollSharedStories(phone).toHaveLength(1);
+  await phone.pollDeviceState('sharedStories').toHaveLength(1);
 });

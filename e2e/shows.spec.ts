@@ -1,6 +1,7 @@
 import { addWeeks, nextMonday } from 'date-fns';
 import { addDaysToDate, getLocalDate } from '../domain/dates';
 import { expect, test } from './support/fixtures';
+import { getClockState } from './support/phone';
 
 /** Each test uses its own week, years ahead, so that no other test's shows fall in it. */
 function getDistantMonday(weekIndex) {
@@ -8,7 +9,7 @@ function getDistantMonday(weekIndex) {
 }
 
 function launchAppAt(phone, path, instant) {
-  return phone.launchApp(path, { device: { clockOffsetMs: Date.parse(instant) - Date.now() } });
+  return phone.launchApp(path, { device: getClockState(instant) });
 }
 
 test('a guest finds tonight’s show on Home and opens its venue', async ({

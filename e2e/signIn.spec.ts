@@ -85,9 +85,7 @@ test('a guest’s reminder completes after sign-in', async ({ backend, phone }) 
   await phone.signIn(await backend.createMember());
   await phone.getButton('Set reminder').click();
 
-  await expect
-    .poll(async () => (await phone.getDeviceState()).scheduledNotifications)
-    .toHaveLength(1);
+  await phone.pollDeviceState('scheduledNotifications').toHaveLength(1);
 });
 
 test('a write with an expired token completes after sign-in', async ({ backend, phone }) => {

@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 const TRANSPARENT = 'rgba(0, 0, 0, 0)';
 
 /** Imports Friday's `rows` into a new festival, picks each as a new member and opens My timetable. */
-async function planFriday({ page, backend, phone }, festivalName, rows) {
+async function pickFridaySets({ page, backend, phone }, festivalName, rows) {
   const festival = await backend.createFestival(festivalName);
   await backend.importTimetable(festival, rows);
   const account = await backend.createMember();
@@ -18,7 +18,7 @@ async function planFriday({ page, backend, phone }, festivalName, rows) {
   return { festival, countServerPicks };
 }
 
-async function listScheduled(phone) {
+async function listScheduledNotifications(phone) {
   const { scheduledNotifications } = await phone.getDeviceState();
   return scheduledNotifications
     .map(({ fireAt, title }) => `${fireAt.slice(11, 16)} ${title}`)
@@ -30,7 +30,7 @@ test('acceptance check 3: overlapping picks both show a badge', async ({
   backend,
   phone,
 }) => {
-  await planFriday({ page, backend, phone }, 'Overlap Days', [
+  await pickFridaySets({ page, backend, phone }, 'Overlap Days', [
     'Amber Tide,Stage A,Friday,19:00,19:40',
     'Birch Signal,Stage B,Friday,19:30,20:10',
   ]);
@@ -40,7 +40,7 @@ test('acceptance check 3: overlapping picks both show a badge', async ({
 });
 
 test('acceptance check 4: a 5-minute move is highlighted', async ({ page, backend, phone }) => {
-  await planFriday({ page, backend, phone }, 'Move Days', [
+  await pickFridaySets({ page, backend, phone }, 'Move Days', [
     'Cedar Choir,Stage A,Friday,19:00,20:00',
     'Dune Radio,Stage B,Friday,20:05,21:00',
     'Elm Parade,Stage A,Friday,21:10,22:00',
@@ -54,7 +54,7 @@ test('acceptance check 4: a 5-minute move is highlighted', async ({ page, backen
 });
 
 test('picks and reminders follow a second import', async ({ page, backend, phone }) => {
-  const { festival } = await planFriday({ page, backend, phone }, 'Import Days', [
+  const { festival } = await pickFridaySets({ page, backend, phone }, 'Import Days', [
     'Fern Motel,Stage A,Friday,13:30,14:30',
     'Gale Union,Stage B,Friday,20:30,21:30',
   ]);
@@ -69,11 +69,13 @@ test('picks and reminders follow a second import', async ({ page, backend, phone
   await expect(phone.getByText('Fern Motel has moved')).toBeVisible();
   await expect(phone.getByText('Gale Union is off the lineup')).toBeVisible();
   await expect(phone.getButton(/from my timetable$/)).toHaveAccessibleName(/Fern Motel/);
-  await expect.poll(() => listScheduled(phone)).toEqual(['13:30 Fern Motel starts at 13:40']);
+  await expect
+    .poll(() => listScheduledNotifications(phone))
+    .toEqual(['13:30 Fern Motel starts at 13:40']);
 });
 
 test('picks and reminders return with a republished festival', async ({ page, backend, phone }) => {
-  const { festival } = await planFriday({ page, backend, phone }, 'Hidden Days', [
+  const { festival } = await pickFridaySets({ page, backend, phone }, 'Hidden Days', [
     'Iris Ferry,Stage A,Friday,18:00,19:00',
   ]);
   async function setPublished(published) {
@@ -84,19 +86,22 @@ test('picks and reminders return with a republished festival', async ({ page, ba
   }
   await setPublished(false);
   await expect(phone.getByText('Hidden Days is no longer listed')).toBeVisible();
-  await expect.poll(() => listScheduled(phone)).toEqual([]);
+  await expect.poll(() => listScheduledNotifications(phone)).toEqual([]);
 
   await setPublished(true);
 
   await expect(phone.getButton('Reminder 10 min before Iris Ferry')).toBeVisible();
-  await expect.poll(() => listScheduled(phone)).toEqual(['17:50 Iris Ferry starts at 18:00']);
+  await expect
+    .poll(() => listScheduledNotifications(phone))
+    .toEqual(['17:50 Iris Ferry starts at 18:00']);
 });
 
 test('an offline edit survives a restart and syncs later', async ({ page, backend, phone }) => {
-  const { festival, countServerPicks } = await planFriday({ page, backend, phone }, 'Field Days', [
-    'Jade Lantern,Stage A,Friday,18:00,19:00',
-    'Kelp Disco,Stage B,Friday,20:00,21:00',
-  ]);
+  const { festival, countServerPicks } = await pickFridaySets(
+    { page, backend, phone },
+    'Field Days',
+    ['Jade Lantern,Stage A,Friday,18:00,19:00', 'Kelp Disco,Stage B,Friday,20:00,21:00'],
+  );
   await phone.setDeviceState({ isOnline: false });
   await phone.getButton('Remove Jade Lantern from my timetable').click();
   await phone.setTime(`${festival.startDate}T19:30:05Z`);
@@ -105,13 +110,13 @@ test('an offline edit survives a restart and syncs later', async ({ page, backen
 
   await expect(phone.getButton(/Up next/)).toContainText('Kelp Disco, Stage B');
   await expect(phone.getButton(/from my timetable$/)).toHaveCount(1);
-  expect(await listScheduled(phone)).toEqual(['19:50 Kelp Disco starts at 20:00']);
+  expect(await listScheduledNotifications(phone)).toEqual(['19:50 Kelp Disco starts at 20:00']);
   await phone.setDeviceState({ isOnline: true });
   await expect.poll(countServerPicks).toBe(1);
 });
 
 test('tapping a set’s notification opens its day', async ({ page, backend, phone }) => {
-  const { festival } = await planFriday({ page, backend, phone }, 'Tap Days', [
+  const { festival } = await pickFridaySets({ page, backend, phone }, 'Tap Days', [
     'Larch Echo,Stage A,Friday,18:00,19:00',
   ]);
   await page.getByRole('radio', { name: /^Sun/ }).click();
@@ -123,7 +128,7 @@ test('tapping a set’s notification opens its day', async ({ page, backend, pho
 });
 
 test('saving a day twice creates one calendar event per pick', async ({ page, backend, phone }) => {
-  await planFriday({ page, backend, phone }, 'Calendar Days', [
+  await pickFridaySets({ page, backend, phone }, 'Calendar Days', [
     'Maple Static,Stage A,Friday,18:00,19:00',
     'North Pier,Stage A,Friday,20:00,21:00',
   ]);

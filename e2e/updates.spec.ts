@@ -7,10 +7,6 @@ function getShowInstant(time) {
   return `${SHOW_DATE}T${time}:00.000Z`;
 }
 
-function pollDeviceState(phone, field) {
-  return expect.poll(async () => (await phone.getDeviceState())[field]);
-}
-
 function fetchPushes(request, backend, pushToken) {
   return request.get(`${backend.apiUrl}/devices/pushes`, {
     headers: { Authorization: `Bearer ${pushToken}` },
@@ -33,7 +29,7 @@ async function favoriteNewShow(backend, phone, title) {
   await expect
     .poll(async () => (await account.sendRequest('GET', '/favorites')).items)
     .toHaveLength(1);
-  await pollDeviceState(phone, 'pushToken').not.toBeNull();
+  await phone.pollDeviceState('pushToken').not.toBeNull();
   return { show, account };
 }
 
@@ -47,9 +43,9 @@ test('acceptance check 6: a time change sends one push and reschedules the remin
   await phone.getButton('Remind me').click();
   await page.getByRole('radio', { name: /^10 minutes before/ }).click();
   await phone.getButton('Set reminder').click();
-  await pollDeviceState(phone, 'scheduledNotifications').toMatchObject([
-    { fireAt: getShowInstant('19:20') },
-  ]);
+  await phone
+    .pollDeviceState('scheduledNotifications')
+    .toMatchObject([{ fireAt: getShowInstant('19:20') }]);
   const { pushToken } = await phone.getDeviceState();
   await closeApp(page);
 
@@ -59,12 +55,12 @@ test('acceptance check 6: a time change sends one push and reschedules the remin
     .toHaveLength(1);
   await phone.launchApp();
 
-  await pollDeviceState(phone, 'scheduledNotifications').toMatchObject([
-    { fireAt: getShowInstant('20:20') },
-  ]);
-  await pollDeviceState(phone, 'deliveredNotifications').toMatchObject([
-    { title: 'Late Ferry', body: expect.stringContaining('20:30, was 19:30') },
-  ]);
+  await phone
+    .pollDeviceState('scheduledNotifications')
+    .toMatchObject([{ fireAt: getShowInstant('20:20') }]);
+  await phone
+    .pollDeviceState('deliveredNotifications')
+    .toMatchObject([{ title: 'Late Ferry', body: expect.stringContaining('20:30, was 19:30') }]);
 });
 
 test('a push syncs the open app, and a tap opens the changed show', async ({ backend, phone }) => {
@@ -72,7 +68,7 @@ test('a push syncs the open app, and a tap opens the changed show', async ({ bac
   await phone.getButton('Back').click();
 
   await backend.updatePerformance(show, { startAt: getShowInstant('20:30') });
-  await pollDeviceState(phone, 'deliveredNotifications').toHaveLength(1);
+  await phone.pollDeviceState('deliveredNotifications').toHaveLength(1);
   await phone.pressNotification((await phone.getDeviceState()).deliveredNotifications[0]);
 
   await expect(phone.getButton('Remind me')).toBeVisible();
@@ -101,12 +97,12 @@ test('an offline sign-out unregisters the device after reconnect', async ({
   phone,
 }) => {
   await phone.launchApp('settings', { account: await backend.createMember() });
-  await pollDeviceState(phone, 'pushToken').not.toBeNull();
+  await phone.pollDeviceState('pushToken').not.toBeNull();
   const { pushToken } = await phone.getDeviceState();
 
   await phone.setDeviceState({ isOnline: false });
   await phone.getButton('Sign out').click();
-  await pollDeviceState(phone, 'sessionToken').toBeNull();
+  await phone.pollDeviceState('sessionToken').toBeNull();
   await phone.setDeviceState({ isOnline: true });
 
   await expect
@@ -124,8 +120,8 @@ test.describe('on a phone in Seoul', () => {
     await backend.updatePerformance(show, { startAt: getShowInstant('20:30') });
 
     await expect(phone.getByText('Now 05:30, was 04:30')).toBeVisible();
-    await pollDeviceState(phone, 'deliveredNotifications').toMatchObject([
-      { body: expect.stringContaining('05:30, was 04:30') },
-    ]);
+    await phone
+      .pollDeviceState('deliveredNotifications')
+      .toMatchObject([{ body: expect.stringContaining('05:30, was 04:30') }]);
   });
 });

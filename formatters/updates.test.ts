@@ -1,5 +1,4 @@
-import { TEST_NOW, TEST_TODAY } from '../test/builders';
-import { buildUpdate } from '../test/buildUpdate';
+import { buildUpdate, TEST_NOW, TEST_TODAY } from '../test/builders';
 import { formatUnreadCount, formatUpdateAge, formatUpdateTime } from './updates';
 
 test.each([

@@ -15,9 +15,9 @@ export interface PushGateway {
   /** On iOS, every member who signs in on the phone gets the same token. */
   getDeviceToken: () => Promise<string>;
   /** Starts delivering the signed-in member's pushes to this device. */
-  register: (token: string, platform: PushPlatform) => Promise<void>;
+  registerToken: (token: string, platform: PushPlatform) => Promise<void>;
   /** Stops delivery. It needs no session, so it can be retried after sign-out. */
-  unregister: (token: string) => Promise<void>;
+  unregisterToken: (token: string) => Promise<void>;
   /** Reports each push that arrives while the app is open. */
   onMessage: Subscribe<PushMessage>;
 }

@@ -23,7 +23,7 @@ import { addWriteQueueListeners } from './writeQueue/writeQueueListeners';
 export type AppStore = Store<RootState> & {
   dispatch: AppDispatch;
   /** Ends the store's subscriptions and listeners. */
-  close: () => void;
+  closeStore: () => void;
 };
 
 const LISTENER_GROUPS = [
@@ -90,5 +90,5 @@ export async function createStore(
   ];
   dispatch(launchApp());
 
-  return { ...store, close: () => subscriptions.forEach(unsubscribe => unsubscribe()) };
+  return { ...store, closeStore: () => subscriptions.forEach(unsubscribe => unsubscribe()) };
 }

@@ -6,6 +6,11 @@ export const TEST_TODAY = '2027-05-14';
 
 const CATALOG_FIELDS = { published: true, updatedAt: '2027-05-01T00:00:00.000Z' };
 
+/** Returns the range from `startTime` to `endTime` on `date`, in UTC. */
+export function buildTimeRange(date, startTime = '19:00', endTime = '22:00') {
+  return { startAt: `${date}T${startTime}:00.000Z`, endAt: `${date}T${endTime}:00.000Z` };
+}
+
 export function buildArtist(fields = {}) {
   return {
     ...CATALOG_FIELDS,
@@ -162,6 +167,24 @@ export function buildTicket(fields = {}) {
       artworkUrl: null,
       isListed: true,
     },
+    ...fields,
+  };
+}
+
+/** By default unread, and says that the default performance moved from 19:30 to 20:30. */
+export function buildUpdate(fields = {}) {
+  return {
+    id: 'update-1',
+    kind: 'time_changed',
+    title: 'Friday Session',
+    body: 'The start time changed.',
+    subjectType: 'performance',
+    subjectId: 'performance-1',
+    imageUrl: null,
+    startAt: '2027-05-14T20:30:00.000Z',
+    previousStartAt: '2027-05-14T19:30:00.000Z',
+    createdAt: '2027-05-14T18:00:00.000Z',
+    isRead: false,
     ...fields,
   };
 }

@@ -28,10 +28,10 @@ function createAdapter(network) {
       token: config.headers.Authorization?.replace('Bearer ', ''),
     };
     network.requests.push(request);
-    const abortion = new Promise((_resolve, reject) => {
+    const abortPromise = new Promise((_resolve, reject) => {
       config.signal.addEventListener('abort', () => reject(new AxiosError('Request aborted')));
     });
-    const { status, body } = await Promise.race([network.handleRequest(request), abortion]);
+    const { status, body } = await Promise.race([network.handleRequest(request), abortPromise]);
     const response = { status, data: body, headers: {}, config };
     if (status >= 400) {
       throw new AxiosError(
@@ -92,10 +92,21 @@ export async function createTestPhone({
     /** Launches the app without its screens. Calling it again is a restart. */
     async launchStore() {
       await flushPromises();
-      runningStore?.close();
+      runningStore?.closeStore();
       runningStore = await createStore(services, message => errorMessages.push(message));
       await flushPromises();
       return runningStore;
     },
+  };
+}
+
+/** Passes the next request that satisfies `isMatch` to `handleRequest` instead of the server. */
+export function interceptNextRequest({ network, server }, isMatch, handleRequest) {
+  network.handleRequest = request => {
+    if (!isMatch(request)) {
+      return server.handleRequest(request);
+    }
+    network.handleRequest = server.handleRequest;
+    return handleRequest(request);
   };
 }

@@ -15,7 +15,7 @@ export class ReportedError extends Error {}
 export interface ServerProcess {
   /** Resolves, with an error that describes the exit, when the process ends for any reason. */
   exitError: Promise<Error>;
-  stop: () => Promise<void>;
+  stopProcess: () => Promise<void>;
 }
 
 interface ServerProcessOptions {
@@ -59,7 +59,7 @@ export async function startServerProcess({
     return createExitError(name, child.exitCode);
   });
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     killChild();
     await exitError;
   }
@@ -71,9 +71,9 @@ export async function startServerProcess({
       throw startupError;
     }
     if (Date.now() > deadline) {
-      await stop();
+      await stopProcess();
       throw new Error(`${name} did not answer at ${healthUrl} within ${STARTUP_TIMEOUT_MS} ms.`);
     }
   }
-  return { exitError, stop };
+  return { exitError, stopProcess };
 }

@@ -15,7 +15,7 @@ type DatabaseAction =
 
 interface TemporaryDatabase {
   databaseUrl: string;
-  drop: () => Promise<void>;
+  dropDatabase: () => Promise<void>;
 }
 
 export interface DatabaseOptions {
@@ -54,7 +54,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const databaseUrl = await runDatabaseAction({}, 'create-temporary');
   return {
     databaseUrl,
-    async drop() {
+    async dropDatabase() {
       await runDatabaseAction({ databaseUrl }, 'drop-temporary');
     },
   };

@@ -10,6 +10,6 @@ runCommand(async () => {
   // Server processes can share a database, so this works beside a running `npm run dev`.
   const server = await startApiServer({ port: 0 });
   await seedDatabase(server, new Date());
-  await server.stop();
+  await server.stopProcess();
   console.log('Reloaded the sample catalog and the test logins. Sign in again in the app.');
 });

@@ -17,9 +17,9 @@ import {
   createFakeStorage,
   createFakeSystemActions,
   createFakeTokenStore,
-  toAsync,
 } from './fakeSystem';
 import { FakeWebView } from './FakeWebView';
+import { wrapInPromise } from './wrapInPromise';
 
 interface FakeServiceOptions {
   device: FakeDevice;
@@ -60,7 +60,7 @@ export function createFakeServices({
     system: createFakeSystemActions(device),
     tokenStore,
     widgetWriter: {
-      writeSnapshot: toAsync(widgetSnapshotJson => device.setState({ widgetSnapshotJson })),
+      writeSnapshot: wrapInPromise(widgetSnapshotJson => device.setState({ widgetSnapshotJson })),
     },
     DatePicker: FakeDatePicker,
     SafeAreaProvider: FakeSafeAreaProvider,

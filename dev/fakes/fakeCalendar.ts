@@ -1,6 +1,6 @@
 import type { DeviceCalendar } from '../../services/deviceCalendar';
 import type { FakeDevice, FakeDeviceState } from './fakeDevice';
-import { toAsync } from './fakeSystem';
+import { wrapInPromise } from './wrapInPromise';
 
 export function createFakeCalendar(device: FakeDevice): DeviceCalendar {
   function getOtherEvents(eventId: string): FakeDeviceState['calendarEvents'] {
@@ -8,12 +8,14 @@ export function createFakeCalendar(device: FakeDevice): DeviceCalendar {
   }
 
   return {
-    requestPermission: toAsync(() => device.getState().isCalendarAllowed),
-    saveEvent: toAsync((event, eventId) => {
+    requestPermission: wrapInPromise(() => device.getState().isCalendarAllowed),
+    saveEvent: wrapInPromise((event, eventId) => {
       const id = eventId ?? crypto.randomUUID();
       device.setState({ calendarEvents: [...getOtherEvents(id), { ...event, id }] });
       return id;
     }),
-    removeEvent: toAsync(eventId => device.setState({ calendarEvents: getOtherEvents(eventId) })),
+    removeEvent: wrapInPromise(eventId =>
+      device.setState({ calendarEvents: getOtherEvents(eventId) }),
+    ),
   };
 }

@@ -4,7 +4,7 @@ import { registerDevice, unregisterDevice } from '../../services/api/deviceReque
 import type { ResponseOf } from '../../services/api/types';
 import type { PushGateway } from '../../services/pushGateway';
 import type { FakeDevice } from './fakeDevice';
-import { toAsync } from './fakeSystem';
+import { wrapInPromise } from './wrapInPromise';
 
 const POLL_INTERVAL_MS = 2000;
 
@@ -34,12 +34,12 @@ export function createFakePushGateway(device: FakeDevice, api: ApiClient): PushG
 
   return {
     platform: 'android',
-    getDeviceToken: toAsync(() => deviceToken),
-    async register(token, platform) {
+    getDeviceToken: wrapInPromise(() => deviceToken),
+    async registerToken(token, platform) {
       await registerDevice(api, token, platform);
       device.setState({ pushToken: token });
     },
-    async unregister(token) {
+    async unregisterToken(token) {
       device.setState({ pushToken: null });
       await unregisterDevice(api, token);
     },

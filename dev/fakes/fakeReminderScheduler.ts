@@ -2,7 +2,8 @@ import { partition } from 'es-toolkit';
 import type { ReminderScheduler, ScheduledNotification } from '../../services/reminderScheduler';
 import type { Clock } from '../../services/system';
 import type { FakeDevice } from './fakeDevice';
-import { recordOpenedUrl, toAsync } from './fakeSystem';
+import { recordOpenedUrl } from './fakeSystem';
+import { wrapInPromise } from './wrapInPromise';
 
 /** Delivers each scheduled notification when `clock` reaches its time. */
 export function createFakeReminderScheduler(device: FakeDevice, clock: Clock): ReminderScheduler {
@@ -34,20 +35,22 @@ export function createFakeReminderScheduler(device: FakeDevice, clock: Clock): R
   deliverDueNotifications();
   clock.onTick(deliverDueNotifications);
 
-  const getPermission = toAsync(() => device.getState().reminderPermission);
+  const getPermission = wrapInPromise(() => device.getState().reminderPermission);
   return {
     getPermission,
     requestPermission: getPermission,
-    openSettings: toAsync(permission => recordOpenedUrl(device, `app-settings:${permission}`)),
-    getScheduledNotifications: toAsync(() => device.getState().scheduledNotifications),
-    scheduleNotification: toAsync(notification => {
+    openSettings: wrapInPromise(permission =>
+      recordOpenedUrl(device, `app-settings:${permission}`),
+    ),
+    getScheduledNotifications: wrapInPromise(() => device.getState().scheduledNotifications),
+    scheduleNotification: wrapInPromise(notification => {
       if (!isDue(notification)) {
         device.setState({
           scheduledNotifications: [...getOtherNotifications(notification.id), notification],
         });
       }
     }),
-    cancelNotification: toAsync(id =>
+    cancelNotification: wrapInPromise(id =>
       device.setState({ scheduledNotifications: getOtherNotifications(id) }),
     ),
     onNotificationPress: device.notificationPresses.subscribe,

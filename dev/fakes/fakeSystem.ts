@@ -8,31 +8,27 @@ import type {
   TokenStore,
 } from '../../services/system';
 import type { FakeDevice } from './fakeDevice';
+import { wrapInPromise } from './wrapInPromise';
 
 const CLOCK_POLL_INTERVAL_MS = 1000;
-
-/** Returns `action` as an asynchronous function, as native modules expose theirs. */
-export function toAsync<Parameters extends unknown[], Result>(
-  action: (...parameters: Parameters) => Result,
-): (...parameters: Parameters) => Promise<Result> {
-  return (...parameters) => new Promise(resolve => resolve(action(...parameters)));
-}
 
 /** Stores values as the properties of `entries`: a plain object, or `localStorage`. */
 export function createFakeStorage(entries: Record<string, string>): KeyValueStorage {
   return {
-    getAllKeys: toAsync(() => Object.keys(entries)),
-    getMany: toAsync(keys => Object.fromEntries(keys.map(key => [key, entries[key] ?? null]))),
-    setMany: toAsync(newEntries => void Object.assign(entries, newEntries)),
-    removeMany: toAsync(keys => keys.forEach(key => Reflect.deleteProperty(entries, key))),
+    getAllKeys: wrapInPromise(() => Object.keys(entries)),
+    getMany: wrapInPromise(keys =>
+      Object.fromEntries(keys.map(key => [key, entries[key] ?? null])),
+    ),
+    setMany: wrapInPromise(newEntries => void Object.assign(entries, newEntries)),
+    removeMany: wrapInPromise(keys => keys.forEach(key => Reflect.deleteProperty(entries, key))),
   };
 }
 
 export function createFakeTokenStore(device: FakeDevice): TokenStore {
   return {
-    getToken: toAsync(() => device.getState().sessionToken),
-    setToken: toAsync(sessionToken => device.setState({ sessionToken })),
-    clearToken: toAsync(() => device.setState({ sessionToken: null })),
+    getToken: wrapInPromise(() => device.getState().sessionToken),
+    setToken: wrapInPromise(sessionToken => device.setState({ sessionToken })),
+    clearToken: wrapInPromise(() => device.setState({ sessionToken: null })),
   };
 }
 
@@ -74,10 +70,10 @@ export function recordOpenedUrl(device: FakeDevice, url: string): void {
 
 export function createFakeSystemActions(device: FakeDevice): SystemActions {
   return {
-    copyText: toAsync(clipboardText => device.setState({ clipboardText })),
+    copyText: wrapInPromise(clipboardText => device.setState({ clipboardText })),
     hideLaunchScreen: asyncNoop,
-    openAppSettings: toAsync(() => recordOpenedUrl(device, 'app-settings:')),
-    openUrl: toAsync(url => recordOpenedUrl(device, url)),
+    openAppSettings: wrapInPromise(() => recordOpenedUrl(device, 'app-settings:')),
+    openUrl: wrapInPromise(url => recordOpenedUrl(device, url)),
     prefetchImages: asyncNoop,
   };
 }

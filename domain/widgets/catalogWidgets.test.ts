@@ -31,10 +31,15 @@ describe('today', () => {
     });
   });
 
-  test('lists three shows and counts all of them', () => {
+  test('lists three shows', () => {
     const snapshot = buildShowSnapshot('14T19:00', '14T19:30', '14T20:00', '14T21:00');
 
     expect(listLabels(snapshot, 'today')).toEqual(['19:00', '19:30', '20:00']);
+  });
+
+  test('counts the shows that it does not list', () => {
+    const snapshot = buildShowSnapshot('14T19:00', '14T19:30', '14T20:00', '14T21:00');
+
     expect(findWidgetContent(snapshot, 'today').heading).toBe('Today · 4 shows');
   });
 

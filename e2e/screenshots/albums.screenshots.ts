@@ -1,5 +1,6 @@
 import { getLocalDate } from '../../domain/dates';
 import { expect, SCREENSHOT_TIME, test } from '../support/screenshotFixtures';
+import { stallSync } from '../support/syncRoutes';
 
 const TODAY = getLocalDate(SCREENSHOT_TIME);
 
@@ -41,7 +42,7 @@ test('New albums before the first sync', async ({ page, phone, captureScreen }) 
   await expect(phone.getByText('Can’t load albums')).toBeVisible();
   await captureScreen('albums-error');
 
-  await page.route('**/catalog/changes*', () => undefined);
+  await stallSync(page);
   await phone.setDeviceState({ isOnline: true });
   await captureScreen('albums-loading');
 });

@@ -1,22 +1,20 @@
 import { addMinutes } from 'date-fns';
 import { expect, SCREENSHOT_TIME, test } from '../support/screenshotFixtures';
+import { editCatalog, stallSync } from '../support/syncRoutes';
 
 const FINDER = 'Find a stage or artist';
 
-/** Passes the first sync's festival `festivalId`, its days and its venue to `editEntities`. */
+/** Passes the synced festival `festivalId`, its days and its venue to `editEntities`. */
 function editSyncedFestival(page, festivalId, editEntities) {
-  return page.route('**/catalog/changes*', async route => {
-    const response = await route.fetch();
-    const json = await response.json();
-    const festival = json.changes?.festivals.find(({ id }) => id === festivalId);
+  return editCatalog(page, changes => {
+    const festival = changes.festivals.find(({ id }) => id === festivalId);
     if (festival) {
       editEntities({
         festival,
-        days: json.changes.performances.filter(day => day.festivalId === festivalId),
-        venue: json.changes.venues.find(({ id }) => id === festival.venueId),
+        days: changes.performances.filter(day => day.festivalId === festivalId),
+        venue: changes.venues.find(({ id }) => id === festival.venueId),
       });
     }
-    await route.fulfill({ response, json });
   });
 }
 
@@ -111,7 +109,7 @@ festivalTest('Festival before the first sync', async ({ page, phone, festival, c
   await expect(phone.getByText('Can’t load this festival')).toBeVisible();
   await captureScreen('festival-error');
 
-  await page.route('**/catalog/changes*', () => undefined);
+  await stallSync(page);
   await phone.setDeviceState({ isOnline: true });
   await captureScreen('festival-loading');
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/screenshotFixtures';
+import { stallSync } from '../support/syncRoutes';
 
 test('Sign-in sheet', async ({ page, phone, findEntity, captureScreen }) => {
   await phone.launchApp(`albums/${(await findEntity('albums', 'Slow Ferry')).id}`);
@@ -98,7 +99,7 @@ test('My tickets before the first sync', async ({ page, backend, phone, captureS
   await expect(phone.getByText('Can’t load your tickets')).toBeVisible();
   await captureScreen('tickets-error');
 
-  await page.route('**/catalog/changes*', () => undefined);
+  await stallSync(page);
   await phone.setDeviceState({ isOnline: true });
   await captureScreen('tickets-loading');
 });

@@ -3,6 +3,7 @@ import { STORY_SIZE } from '../../domain/storyLayout';
 import { STORY_IMAGE_SIZE } from '../../services/storySharer';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { expect, test as screenshotTest } from '../support/screenshotFixtures';
+import { SYNC_URL_PATTERN } from '../support/syncRoutes';
 
 /** At this size the preview is not scaled. */
 const STORY_VIEWPORT = { width: STORY_SIZE.width + 2 * SCREEN_MARGIN, height: 1000 };
@@ -79,7 +80,7 @@ test.describe('Story image', () => {
 
   test('timetable with a long title', async ({ page, pickSlots, findEntity, captureStory }) => {
     const { title } = await findEntity('albums', album => album.title.length > 100);
-    await page.route('**/catalog/changes*', async route => {
+    await page.route(SYNC_URL_PATTERN, async route => {
       const response = await route.fetch();
       const body = (await response.text()).replaceAll('Low Sun Festival', title);
       await route.fulfill({ response, body });

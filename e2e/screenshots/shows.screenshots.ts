@@ -1,19 +1,13 @@
 import { addDaysToDate, getLocalDate } from '../../domain/dates';
 import { expect, SCREENSHOT_TIME, test } from '../support/screenshotFixtures';
+import { editCatalog, stallSync } from '../support/syncRoutes';
 
 const NOW = SCREENSHOT_TIME.toISOString();
 const TODAY = getLocalDate(SCREENSHOT_TIME);
 
-/** Replaces the collections of each sync page with those that `getCollections` returns. */
-function editSyncPages(page, getCollections) {
-  return page.route('**/catalog/changes*', async route => {
-    const response = await route.fetch();
-    const { changes, ...syncPage } = await response.json();
-    await route.fulfill({
-      response,
-      json: { ...syncPage, changes: changes && { ...changes, ...getCollections(changes) } },
-    });
-  });
+/** Replaces the synced collections with those that `getCollections` returns. */
+function replaceCollections(page, getCollections) {
+  return editCatalog(page, changes => Object.assign(changes, getCollections(changes)));
 }
 
 test('Home', async ({ phone, captureScreen }) => {
@@ -27,7 +21,7 @@ test('Home', async ({ phone, captureScreen }) => {
 });
 
 test('Home in one city', async ({ page, phone, captureScreen }) => {
-  await editSyncPages(page, ({ performances }) => ({
+  await replaceCollections(page, ({ performances }) => ({
     performances: performances.filter(show => !show.festivalId),
   }));
   await phone.launchApp();
@@ -42,7 +36,7 @@ test('Home in one city', async ({ page, phone, captureScreen }) => {
 });
 
 test('Home and Calendar on a day without shows', async ({ page, phone, captureScreen }) => {
-  await editSyncPages(page, ({ performances }) => ({
+  await replaceCollections(page, ({ performances }) => ({
     performances: performances.filter(show => getLocalDate(show.startAt) !== TODAY),
     festivals: [],
   }));
@@ -74,7 +68,7 @@ for (const [name, path] of Object.entries({
     await expect(phone.getByText('Can’t load')).toBeVisible();
     await captureScreen(`${name}-error`);
 
-    await page.route('**/catalog/changes*', () => undefined);
+    await stallSync(page);
     await phone.setDeviceState({ isOnline: true });
     await captureScreen(`${name}-loading`);
   });
@@ -142,7 +136,7 @@ test('Performance with a long title and nothing else', async ({
 }) => {
   const title =
     'An evening of songs about ferries, tram depots and the last bus home, with 푸른바다밴드 and very special guests';
-  await editSyncPages(page, ({ performances }) => ({
+  await replaceCollections(page, ({ performances }) => ({
     performances: performances.map(show => ({ ...show, title, posterUrl: null, lineup: [] })),
   }));
   const show = await findEntity('performances', PERFORMANCE_VARIANTS.tonight);

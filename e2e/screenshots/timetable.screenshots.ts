@@ -1,22 +1,13 @@
 import { addMinutes, set } from 'date-fns';
 import { expect, SCREENSHOT_TIME, test } from '../support/screenshotFixtures';
+import { editCatalog, stallSync } from '../support/syncRoutes';
 
 const LONG_NAME =
   'The Amalgamated Society of Lighthouse Keepers and Their Extended Families Play the Songs of the Northern Ferry Routes';
 
-async function remindOfAll(phone) {
+async function setAllReminders(phone) {
   await phone.getButton('Remind me of all').click();
   await expect(phone.getButton(/^Reminder \d+ min before/).first()).toBeVisible();
-}
-
-/** Passes the whole catalog through `editChanges` at each sync. */
-function editCatalog(page, editChanges) {
-  return page.route('**/catalog/changes*', async route => {
-    const response = await route.fetch({ url: route.request().url().split('?')[0] });
-    const syncPage = await response.json();
-    editChanges(syncPage.changes);
-    await route.fulfill({ response, json: syncPage });
-  });
 }
 
 function findFestivalSlots({ artists, performances }, artistName) {
@@ -31,7 +22,7 @@ test('My timetable', async ({ page, backend, phone, captureScreen }) => {
   await expect(phone.getButton('Remind me of all')).toBeVisible();
   await captureScreen('timetable-second-phone');
 
-  await remindOfAll(phone);
+  await setAllReminders(phone);
   await phone.launchApp('timetable');
   await captureScreen('timetable');
 
@@ -63,7 +54,7 @@ test.describe('with a 12-hour clock', () => {
 
 test('My timetable after a lineup change', async ({ page, backend, phone, captureScreen }) => {
   await phone.launchApp('timetable', { account: backend.sampleMember });
-  await remindOfAll(phone);
+  await setAllReminders(phone);
   await editCatalog(page, changes => {
     for (const slot of findFestivalSlots(changes, 'Gravel Pit Prom')) {
       slot.startAt = addMinutes(slot.startAt, 10).toISOString();
@@ -90,7 +81,7 @@ test('My timetable and Reminders when empty', async ({ page, backend, phone, cap
   await expect(phone.getByText('Can’t load your timetable')).toBeVisible();
   await captureScreen('timetable-error');
 
-  await page.route('**/catalog/changes*', () => undefined, { times: 1 });
+  await stallSync(page, { times: 1 });
   await phone.setDeviceState({ isOnline: true });
   await captureScreen('timetable-loading');
 
@@ -116,7 +107,7 @@ test('Reminders and the chooser', async ({ backend, phone, captureScreen }) => {
   await captureScreen('reminder-chooser');
   await phone.getButton('Close').click();
 
-  await remindOfAll(phone);
+  await setAllReminders(phone);
   await phone.launchApp('reminders');
   await captureScreen('reminders');
 

@@ -1,12 +1,12 @@
 import { addMinutes } from 'date-fns';
-import { buildUpdate } from '../../test/buildUpdate';
+import { buildUpdate } from '../../test/builders';
 import { expect, SCREENSHOT_TIME, test } from '../support/screenshotFixtures';
 
 const NOTIFICATIONS_URL = '**/notifications?*';
 const MINUTES_IN_DAY = 1440;
 const NO_TIME = { startAt: null, previousStartAt: null };
 
-function getInstant(offsetMinutes) {
+function getScreenshotInstant(offsetMinutes) {
   return addMinutes(SCREENSHOT_TIME, offsetMinutes).toISOString();
 }
 
@@ -17,8 +17,8 @@ async function buildSampleUpdates(findEntity) {
     {
       title: 'Paper Harbor',
       imageUrl: await getPhotoUrl('Paper Harbor'),
-      startAt: getInstant(105),
-      previousStartAt: getInstant(45),
+      startAt: getScreenshotInstant(105),
+      previousStartAt: getScreenshotInstant(45),
     },
     {
       ...NO_TIME,
@@ -31,7 +31,7 @@ async function buildSampleUpdates(findEntity) {
       kind: 'new_show',
       title: '푸른바다밴드',
       body: 'New show at Lantern Basement with 푸른바다밴드 and Cold Porch.',
-      startAt: getInstant(12 * MINUTES_IN_DAY + 75),
+      startAt: getScreenshotInstant(12 * MINUTES_IN_DAY + 75),
       previousStartAt: null,
     },
     {
@@ -39,7 +39,7 @@ async function buildSampleUpdates(findEntity) {
       title: 'Night Swim Club',
       body: 'This show is cancelled.',
       imageUrl: await getPhotoUrl('Night Swim Club'),
-      startAt: getInstant(3 * MINUTES_IN_DAY + 15),
+      startAt: getScreenshotInstant(3 * MINUTES_IN_DAY + 15),
       previousStartAt: null,
     },
     {
@@ -47,8 +47,8 @@ async function buildSampleUpdates(findEntity) {
       title: (await findEntity('albums', album => album.title.length > 100)).title,
       body: 'Halogen Pony left the lineup. New set time for Moss & Marrow.',
       imageUrl: await getPhotoUrl('Moss & Marrow'),
-      startAt: getInstant(8 * MINUTES_IN_DAY + 135),
-      previousStartAt: getInstant(7 * MINUTES_IN_DAY + 45),
+      startAt: getScreenshotInstant(8 * MINUTES_IN_DAY + 135),
+      previousStartAt: getScreenshotInstant(7 * MINUTES_IN_DAY + 45),
     },
     {
       ...NO_TIME,
@@ -62,7 +62,7 @@ async function buildSampleUpdates(findEntity) {
       ...fields,
       id: `update-${index}`,
       subjectId: `subject-${index}`,
-      createdAt: getInstant(-12 * 5 ** index),
+      createdAt: getScreenshotInstant(-12 * 5 ** index),
       isRead: index >= 3,
     }),
   );

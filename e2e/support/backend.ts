@@ -108,7 +108,7 @@ export async function withBackend(runTests) {
   try {
     await runTests(await connectBackend(server));
   } finally {
-    await server.stop();
-    await database.drop();
+    await server.stopProcess();
+    await database.dropDatabase();
   }
 }

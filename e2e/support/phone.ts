@@ -2,6 +2,11 @@ import { expect } from '@playwright/test';
 import { toMerged } from 'es-toolkit';
 import { buildStorageEntries } from '../../test/buildStorageEntries';
 
+/** Returns the fake device state whose clock reads `instant` now. */
+export function getClockState(instant) {
+  return { clockOffsetMs: new Date(instant).getTime() - Date.now() };
+}
+
 /** Drives the preview in `page` and its fake device. */
 export function createPhone(page, apiUrl, defaultOptions = {}) {
   const getDeviceState = () => page.evaluate(() => window.fakeDevice.getState());
@@ -11,7 +16,9 @@ export function createPhone(page, apiUrl, defaultOptions = {}) {
   return {
     getDeviceState,
     setDeviceState,
-    setTime: instant => setDeviceState({ clockOffsetMs: new Date(instant).getTime() - Date.now() }),
+    /** Returns a retrying `expect` of the fake device's `field`. */
+    pollDeviceState: field => expect.poll(async () => (await getDeviceState())[field]),
+    setTime: instant => setDeviceState(getClockState(instant)),
     returnToForeground: () => page.evaluate(() => window.fakeDevice.foregroundEvents.emit()),
     pressNotification: ({ url }) =>
       page.evaluate(link => window.fakeDevice.notificationPresses.emit(link), url),

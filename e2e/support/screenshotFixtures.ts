@@ -3,7 +3,7 @@ import { seedDatabase } from '../../dev/commands/seedDatabase';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { connectBackend, withBackend } from './backend';
 import { test as baseTest, expect } from './fixtures';
-import { createPhone } from './phone';
+import { createPhone, getClockState } from './phone';
 
 const VIEWPORTS = [
   { width: 320, height: 640 },
@@ -60,7 +60,7 @@ export const test = baseTest.extend({
     provide(
       createPhone(page, backend.apiUrl, {
         slices: { preferences: { appearance: 'system' } },
-        device: { clockOffsetMs: SCREENSHOT_TIME.getTime() - Date.now() },
+        device: getClockState(SCREENSHOT_TIME),
       }),
     ),
 

@@ -13,5 +13,5 @@ export default async function startPreview() {
     throw new Error(`Metro returned ${response.status} for the preview bundle: ${bundleText}`);
   }
   process.env.PREVIEW_URL = metro.previewUrl;
-  return metro.stop;
+  return metro.stopProcess;
 }

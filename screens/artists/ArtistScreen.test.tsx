@@ -8,6 +8,7 @@ import {
   buildFestivalDay,
   buildPerformance,
   buildSlot,
+  buildTimeRange,
   TEST_TODAY,
 } from '../../test/builders';
 import { renderApp, restartApp, settleApp } from '../../test/renderApp';
@@ -15,7 +16,7 @@ import { renderApp, restartApp, settleApp } from '../../test/renderApp';
 const ARTIST_PATH = 'artists/artist-1';
 
 function buildShowOn(date, title = 'Tour date') {
-  const times = { startAt: `${date}T19:00:00.000Z`, endAt: `${date}T22:00:00.000Z` };
+  const times = buildTimeRange(date);
   const lineup = [buildSlot({ id: `slot-${date}`, ...times })];
   return buildPerformance({ id: date, title, lineup, ...times });
 }

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { buildPerformance } from '../../test/builders';
+import { buildPerformance, buildTimeRange } from '../../test/builders';
 import { createTestPhone } from '../../test/createTestPhone';
 import { launchApp, pressControl, renderApp, restartApp, settleApp } from '../../test/renderApp';
 
 function buildShowOn(date, title, type = 'gig') {
-  const times = { startAt: `${date}T20:00:00.000Z`, endAt: `${date}T22:00:00.000Z` };
+  const times = buildTimeRange(date, '20:00');
   return buildPerformance({ id: title, title, type, ...times });
 }
 

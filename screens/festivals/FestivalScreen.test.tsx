@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildFestival, buildVenue } from '../../test/builders';
-import { buildSet, buildSetCatalog, getInstant, SATURDAY } from '../../test/festivalSets';
+import {
+  buildSet,
+  buildSetCatalog,
+  getFestivalInstant,
+  SATURDAY,
+} from '../../test/festivalBuilders';
 import { enterText, pressControl, renderApp } from '../../test/renderApp';
 
 const PATH = 'festivals/festival-1';
@@ -17,7 +22,7 @@ function getSetRow(name) {
 }
 
 test('opens on Friday with its set on now at 00:40 on Saturday', async () => {
-  jest.setSystemTime(new Date(getInstant('00:40', SATURDAY)));
+  jest.setSystemTime(new Date(getFestivalInstant('00:40', SATURDAY)));
 
   await renderApp(PATH, { catalog });
 
@@ -26,7 +31,7 @@ test('opens on Friday with its set on now at 00:40 on Saturday', async () => {
 });
 
 test('marks a set that has ended', async () => {
-  jest.setSystemTime(new Date(getInstant('22:00', SATURDAY)));
+  jest.setSystemTime(new Date(getFestivalInstant('22:00', SATURDAY)));
 
   await renderApp(PATH, { catalog });
 

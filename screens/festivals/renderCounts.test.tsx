@@ -1,5 +1,5 @@
 import { range, uniq } from 'es-toolkit';
-import { buildSet, buildSetCatalog, getInstant } from '../../test/festivalSets';
+import { buildSet, buildSetCatalog, getFestivalInstant } from '../../test/festivalBuilders';
 import { pressControl, renderApp, settleApp } from '../../test/renderApp';
 import { useSetState } from './useSetState';
 
@@ -36,7 +36,7 @@ describe.each([
   });
 
   test('a minute tick renders only the set that starts', async () => {
-    jest.setSystemTime(new Date(getInstant('18:59')));
+    jest.setSystemTime(new Date(getFestivalInstant('18:59')));
     await renderApp(path, { catalog });
     useSetState.mockClear();
 

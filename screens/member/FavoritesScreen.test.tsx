@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildAlbum, buildPerformance, buildVenue, TEST_NOW } from '../../test/builders';
+import {
+  buildAlbum,
+  buildPerformance,
+  buildTimeRange,
+  buildVenue,
+  TEST_NOW,
+} from '../../test/builders';
 import { createTestPhone } from '../../test/createTestPhone';
 import { launchApp, pressControl } from '../../test/renderApp';
 
@@ -18,12 +24,7 @@ async function renderFavorites(targetType, targets) {
 }
 
 function buildShow(date) {
-  return buildPerformance({
-    id: date,
-    title: `Show ${date}`,
-    startAt: `${date}T19:00:00.000Z`,
-    endAt: `${date}T22:00:00.000Z`,
-  });
+  return buildPerformance({ id: date, title: `Show ${date}`, ...buildTimeRange(date) });
 }
 
 test('opens on the first tab that has favorites', async () => {

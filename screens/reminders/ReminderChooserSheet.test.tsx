@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { buildNamedSlot, getFestivalInstant } from '../../test/festivalBuilders';
+import { addServerPicks, createFestivalPhone } from '../../test/festivalPhone';
 import { launchApp, pressControl, restartApp, settleApp } from '../../test/renderApp';
-import {
-  addServerPicks,
-  buildNamedSlot,
-  createFestivalPhone,
-  getFridayInstant,
-} from '../../test/timetableFixtures';
 
 const gulls = buildNamedSlot('Gulls', '19:00-19:40');
 
@@ -28,7 +24,7 @@ test('starts on the default lead and shows its clock time', async () => {
 test('selects a shorter lead when the selected one passes while it is open', async () => {
   const phone = await openChooser();
 
-  await settleApp(() => phone.setTime(getFridayInstant('18:50')));
+  await settleApp(() => phone.setTime(getFestivalInstant('18:50')));
 
   expect(screen.getByRole('radio', { name: /^5 minutes before/ })).toBeChecked();
 });
@@ -36,7 +32,7 @@ test('selects a shorter lead when the selected one passes while it is open', asy
 test('cannot set a reminder when every option has passed', async () => {
   const phone = await openChooser();
 
-  await settleApp(() => phone.setTime(getFridayInstant('18:56')));
+  await settleApp(() => phone.setTime(getFestivalInstant('18:56')));
 
   expect(screen.getByRole('button', { name: 'Too late for a reminder' })).toBeDisabled();
 });
@@ -49,7 +45,8 @@ test('removes a reminder from the Reminders screen and keeps the pick', async ()
   await pressControl('Reminder 10 min before Gulls');
   await pressControl('Remove reminder');
 
-  expect([phone.listScheduled(), phone.account.picks.size]).toEqual([[], 1]);
+  expect(phone.listScheduledNotifications()).toEqual([]);
+  expect(phone.account.picks.size).toBe(1);
 });
 
 describe.each([

@@ -7,9 +7,9 @@ import {
   buildPerformance,
   buildSetlist,
   buildSlot,
-  TEST_NOW,
 } from '../../test/builders';
 import { createTestPhone } from '../../test/createTestPhone';
+import { addServerPicks } from '../../test/festivalPhone';
 import { launchApp, pressControl, renderApp, settleApp } from '../../test/renderApp';
 import { darkTheme } from '../../theme/themes';
 
@@ -38,8 +38,7 @@ function emitLayout(testId) {
 /** Opens `share/PATH` as a member who has picked `saturdaySlot`. */
 async function renderShare(path, options = {}) {
   const phone = await createTestPhone({ catalog, user: {}, ...options });
-  const pick = { lineupSlotId: saturdaySlot.id, festivalId: 'festival-1', createdAt: TEST_NOW };
-  phone.account.picks.set(saturdaySlot.id, pick);
+  addServerPicks(phone, [saturdaySlot]);
   await launchApp(phone, `share/${path}`);
   return phone;
 }

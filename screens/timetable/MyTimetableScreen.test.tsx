@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildFestival, buildFestivalDay, buildVenue } from '../../test/builders';
+import { buildNamedSlot, getFestivalInstant } from '../../test/festivalBuilders';
+import { addServerPicks, createFestivalPhone } from '../../test/festivalPhone';
 import { launchApp, pressControl, restartApp } from '../../test/renderApp';
-import {
-  addServerPicks,
-  buildNamedSlot,
-  createFestivalPhone,
-  getFridayInstant,
-} from '../../test/timetableFixtures';
 
 const gulls = buildNamedSlot('Gulls', '19:00-19:40');
 const terns = buildNamedSlot('Terns', '19:30-20:10', 'Stage B');
@@ -28,7 +24,7 @@ test('an overlap badge names the other act and the minutes', async () => {
 });
 
 test('counts down to the next pick', async () => {
-  await renderTimetable([gulls], phone => phone.setTime(getFridayInstant('18:45')));
+  await renderTimetable([gulls], phone => phone.setTime(getFestivalInstant('18:45')));
 
   expect(screen.getByRole('button', { name: /Up next · In 15 min/ })).toHaveTextContent(
     /Gulls, Stage A/,
@@ -38,7 +34,7 @@ test('counts down to the next pick', async () => {
 test('opens on Friday while its pick runs after midnight', async () => {
   const lineup = [buildNamedSlot('Owls', '24:15-25:15')];
 
-  await renderTimetable(lineup, phone => phone.setTime(getFridayInstant('24:40')));
+  await renderTimetable(lineup, phone => phone.setTime(getFestivalInstant('24:40')));
 
   expect(screen.getByRole('radio', { name: 'Fri 21' })).toBeChecked();
   expect(screen.getByText('On now · Until 01:15')).toBeVisible();
@@ -71,7 +67,7 @@ test('Remind me of all sets a reminder for each pick from another phone', async 
 
   await pressControl('Remind me of all');
 
-  expect(phone.listScheduled()).toEqual(['Gulls 18:50', 'Terns 19:20']);
+  expect(phone.listScheduledNotifications()).toEqual(['Gulls 18:50', 'Terns 19:20']);
 });
 
 test('Undo restores a removed pick with the reminder it had', async () => {
@@ -84,7 +80,7 @@ test('Undo restores a removed pick with the reminder it had', async () => {
   await pressControl('Undo');
 
   expect([...phone.account.picks.keys()]).toEqual(['Gulls']);
-  expect(phone.listScheduled()).toEqual(['Gulls 18:30']);
+  expect(phone.listScheduledNotifications()).toEqual(['Gulls 18:30']);
 });
 
 test('switches to another festival with picks', async () => {
@@ -104,10 +100,15 @@ test('switches to another festival with picks', async () => {
   expect(screen.getByText('Pier Stage')).toBeVisible();
 });
 
-test('marks the picks of a cancelled day and offers no reminder', async () => {
+test('marks the picks of a cancelled day', async () => {
   await renderTimetable([gulls], phone => phone.updateFriday({ status: 'cancelled' }));
 
   expect(screen.getByText('Cancelled')).toBeVisible();
+});
+
+test('offers no reminder on a cancelled day', async () => {
+  await renderTimetable([gulls], phone => phone.updateFriday({ status: 'cancelled' }));
+
   expect(screen.queryByRole('button', { name: /^Remind me/ })).toBeNull();
 });
 

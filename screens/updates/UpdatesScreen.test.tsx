@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildAlbum, buildFestival, buildNewsItem, buildPerformance } from '../../test/builders';
-import { buildUpdate } from '../../test/buildUpdate';
+import {
+  buildAlbum,
+  buildFestival,
+  buildNewsItem,
+  buildPerformance,
+  buildUpdate,
+} from '../../test/builders';
 import { createTestPhone } from '../../test/createTestPhone';
 import { launchApp, pressControl, renderApp } from '../../test/renderApp';
 

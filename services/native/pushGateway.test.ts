@@ -22,7 +22,7 @@ test('registers the native token with the platform and time zone', async () => {
   setTimeZone('Asia/Seoul');
   const gateway = createGateway('ios');
 
-  await gateway.register(await gateway.getDeviceToken(), gateway.platform);
+  await gateway.registerToken(await gateway.getDeviceToken(), gateway.platform);
 
   expect(api.sendRequest).toHaveBeenCalledWith({
     method: 'POST',
@@ -32,7 +32,7 @@ test('registers the native token with the platform and time zone', async () => {
 });
 
 test('starts polling after registration', async () => {
-  await createGateway().register('device-token', 'android');
+  await createGateway().registerToken('device-token', 'android');
 
   expect(NativeSidestagePush.startPolling).toHaveBeenCalledWith(api.baseUrl);
 });
@@ -40,13 +40,13 @@ test('starts polling after registration', async () => {
 test('does not start polling when registration fails', async () => {
   api.sendRequest.mockRejectedValueOnce(new Error('Network Error'));
 
-  await expect(createGateway().register('device-token', 'android')).rejects.toThrow();
+  await expect(createGateway().registerToken('device-token', 'android')).rejects.toThrow();
 
   expect(NativeSidestagePush.startPolling).not.toHaveBeenCalled();
 });
 
 test('unregisters with the device token as the bearer token', async () => {
-  await createGateway().unregister('device-token');
+  await createGateway().unregisterToken('device-token');
 
   expect(api.sendRequest).toHaveBeenCalledWith({
     method: 'DELETE',
@@ -58,7 +58,7 @@ test('unregisters with the device token as the bearer token', async () => {
 test('stops polling even when unregistration fails', async () => {
   api.sendRequest.mockRejectedValueOnce(new Error('Network Error'));
 
-  await expect(createGateway().unregister('device-token')).rejects.toThrow();
+  await expect(createGateway().unregisterToken('device-token')).rejects.toThrow();
 
   expect(NativeSidestagePush.stopPolling).toHaveBeenCalled();
 });

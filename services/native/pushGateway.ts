@@ -19,13 +19,13 @@ export function createPushGateway(api: ApiClient): PushGateway {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     getDeviceToken: () => NativeSidestagePush.getDeviceToken(),
-    async register(token, platform) {
+    async registerToken(token, platform) {
       await registerDevice(api, token, platform);
       // A poll with an unregistered token gets 401, on which the native module discards the token.
       NativeSidestagePush.startPolling(api.baseUrl);
       pollInForeground();
     },
-    async unregister(token) {
+    async unregisterToken(token) {
       NativeSidestagePush.stopPolling();
       await unregisterDevice(api, token);
     },

@@ -1,6 +1,6 @@
 import { buildSlotTarget, findTarget } from '../../domain/scheduleTargets';
-import { launchWithPicks } from '../../test/launchWithPicks';
-import { buildNamedSlot } from '../../test/timetableFixtures';
+import { buildNamedSlot } from '../../test/festivalBuilders';
+import { launchWithPicks } from '../../test/festivalPhone';
 import { selectTargetCatalog } from '../catalog/catalogSelectors';
 import { selectPickedSlots } from '../member/memberSelectors';
 import { togglePick } from '../member/memberThunks';
@@ -11,7 +11,7 @@ const lineup = [...'ABCDE'].map((name, index) => buildNamedSlot(name, `1${index}
 function savePicks(phone) {
   const catalog = selectTargetCatalog(phone.getState());
   const targets = selectPickedSlots(phone.getState()).map(slot => buildSlotTarget(slot, catalog));
-  return phone.dispatch(saveToCalendar(targets));
+  return phone.dispatchAction(saveToCalendar(targets));
 }
 
 function listEventTitles(phone) {
@@ -50,7 +50,7 @@ test('saving again after a set has moved updates the same five events', async ()
 test('saving again removes the event of a removed pick', async () => {
   const phone = await launchWithPicks(lineup);
   await savePicks(phone);
-  await phone.dispatch(togglePick(lineup[1], 'festival-1'));
+  await phone.dispatchAction(togglePick(lineup[1], 'festival-1'));
 
   await savePicks(phone);
 
@@ -63,7 +63,7 @@ test('the event of a festival day and those of its picks do not remove each othe
   const removeEvent = jest.spyOn(phone.services.calendar, 'removeEvent');
 
   await savePicks(phone);
-  await phone.dispatch(saveToCalendar([dayTarget]));
+  await phone.dispatchAction(saveToCalendar([dayTarget]));
   await savePicks(phone);
 
   expect(removeEvent).not.toHaveBeenCalled();

@@ -55,8 +55,11 @@ describe.each([
     expect(selectQueuedWrites(store.getState())).toMatchObject([{ kind: 'saveTicket' }]);
   });
 
-  test('syncs from the start and is stored whole again', async () => {
+  test('starts without a catalog', () => {
     expect(selectHasCatalog(store.getState())).toBe(false);
+  });
+
+  test('is stored whole again after a sync', async () => {
     phone.device.setState({ isOnline: true });
     await flushPromises();
     phone.device.setState({ isOnline: false });

@@ -1,6 +1,16 @@
-import { buildArtist, buildPerformance, buildTicket, buildVenue } from '../../test/builders';
-import { buildUpdate } from '../../test/buildUpdate';
-import { createTestPhone, flushPromises, MEMBER_LOGIN } from '../../test/createTestPhone';
+import {
+  buildArtist,
+  buildPerformance,
+  buildTicket,
+  buildUpdate,
+  buildVenue,
+} from '../../test/builders';
+import {
+  createTestPhone,
+  flushPromises,
+  interceptNextRequest,
+  MEMBER_LOGIN,
+} from '../../test/createTestPhone';
 import { toggleFavorite } from '../member/memberThunks';
 import { signIn, signOut } from '../session/sessionThunks';
 import { requestSync } from '../sync/syncSlice';
@@ -14,14 +24,9 @@ function getRegisteredUserIds(phone) {
 }
 
 /** Passes the next `method` request for /devices to `handleRequest`. */
-function interceptDeviceRequest({ network, server }, method, handleRequest) {
-  network.handleRequest = request => {
-    if (request.method !== method || request.path !== '/devices') {
-      return server.handleRequest(request);
-    }
-    network.handleRequest = server.handleRequest;
-    return handleRequest(request);
-  };
+function interceptDeviceRequest(phone, method, handleRequest) {
+  const isMatch = request => request.method === method && request.path === '/devices';
+  interceptNextRequest(phone, isMatch, handleRequest);
 }
 
 function delayDeviceRequest(phone, method, delayMs) {

@@ -14,7 +14,7 @@ function unregisterRevokedToken(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { pushGateway }) => {
     const revokedToken = selectRevokedToken(getState());
     if (revokedToken) {
-      await pushGateway.unregister(revokedToken);
+      await pushGateway.unregisterToken(revokedToken);
       dispatch(clearRevokedToken());
     }
   };
@@ -27,7 +27,7 @@ function registerSession(generation: number): AppThunk<Promise<void>> {
     if (getState().session.generation === generation) {
       // Stored first, because the server may accept a request whose response is lost.
       dispatch(setActiveToken(token));
-      await pushGateway.register(token, pushGateway.platform);
+      await pushGateway.registerToken(token, pushGateway.platform);
     }
   };
 }

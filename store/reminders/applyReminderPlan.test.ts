@@ -1,5 +1,5 @@
-import { launchWithPicks } from '../../test/launchWithPicks';
-import { buildNamedSlot, getFridayInstant } from '../../test/timetableFixtures';
+import { buildNamedSlot, getFestivalInstant } from '../../test/festivalBuilders';
+import { launchWithPicks } from '../../test/festivalPhone';
 import { togglePick } from '../member/memberThunks';
 
 const gulls = buildNamedSlot('Gulls', '19:00-19:40');
@@ -33,7 +33,7 @@ test('the clock time in a notification follows a time zone change', async () => 
   await phone.enterForeground();
 
   expect(phone.device.getState().scheduledNotifications).toMatchObject([
-    { title: 'Gulls starts at 21:00', fireAt: getFridayInstant('18:50') },
+    { title: 'Gulls starts at 21:00', fireAt: getFestivalInstant('18:50') },
   ]);
 });
 
@@ -45,14 +45,14 @@ test('reminders are scheduled once notifications have been allowed', async () =>
 
   await phone.enterForeground();
 
-  expect(phone.listScheduled()).toEqual(['Gulls 18:50']);
+  expect(phone.listScheduledNotifications()).toEqual(['Gulls 18:50']);
 });
 
 test('a delivered reminder does not fire again after the clock is set back', async () => {
   const phone = await launchWithPicks([gulls]);
 
   for (const time of ['18:50', '18:45', '18:55']) {
-    phone.setTime(getFridayInstant(time));
+    phone.setTime(getFestivalInstant(time));
     await phone.restartStore();
   }
 
@@ -61,18 +61,18 @@ test('a delivered reminder does not fire again after the clock is set back', asy
 
 test('a pick removed while its reminder is being scheduled leaves no notification', async () => {
   const phone = await launchWithPicks([gulls]);
-  await phone.dispatch(togglePick(gulls, 'festival-1'));
+  await phone.dispatchAction(togglePick(gulls, 'festival-1'));
   const { scheduleNotification } = phone.services.reminderScheduler;
   spyOnScheduling(phone).mockImplementation(async notification => {
     await new Promise(resolve => setTimeout(resolve, 500));
     await scheduleNotification(notification);
   });
 
-  await phone.dispatch(togglePick(gulls, 'festival-1'));
-  await phone.dispatch(togglePick(gulls, 'festival-1'));
+  await phone.dispatchAction(togglePick(gulls, 'festival-1'));
+  await phone.dispatchAction(togglePick(gulls, 'festival-1'));
   await jest.advanceTimersByTimeAsync(1000);
 
-  expect(phone.listScheduled()).toEqual([]);
+  expect(phone.listScheduledNotifications()).toEqual([]);
 });
 
 describe('when scheduling fails', () => {
@@ -96,6 +96,6 @@ describe('when scheduling fails', () => {
 
     await phone.enterForeground();
 
-    expect(phone.listScheduled()).toEqual(['Gulls 18:50']);
+    expect(phone.listScheduledNotifications()).toEqual(['Gulls 18:50']);
   });
 });

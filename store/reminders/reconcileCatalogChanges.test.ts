@@ -1,7 +1,7 @@
 import { findTarget } from '../../domain/scheduleTargets';
 import { buildFestival, buildPerformance } from '../../test/builders';
-import { launchWithPicks } from '../../test/launchWithPicks';
-import { addServerPicks, buildNamedSlot, getFridayInstant } from '../../test/timetableFixtures';
+import { buildNamedSlot, getFestivalInstant } from '../../test/festivalBuilders';
+import { addServerPicks, launchWithPicks } from '../../test/festivalPhone';
 import { selectTargetCatalog } from '../catalog/catalogSelectors';
 import { discardSyncCursor } from '../catalog/catalogSlice';
 import { selectPickedSlots } from '../member/memberSelectors';
@@ -15,7 +15,7 @@ const movedGulls = buildNamedSlot('Gulls', '13:40-14:40');
 
 function setLead(phone, targetId, leadMin) {
   const target = findTarget(targetId, selectTargetCatalog(phone.getState()));
-  return phone.dispatch(setReminders([{ target, leadMin }]));
+  return phone.dispatchAction(setReminders([{ target, leadMin }]));
 }
 
 async function syncFriday(phone, fields) {
@@ -29,7 +29,7 @@ describe('a moved set', () => {
 
     await syncFriday(phone, { lineup: [movedGulls] });
 
-    expect(phone.listScheduled()).toEqual(['Gulls 13:30']);
+    expect(phone.listScheduledNotifications()).toEqual(['Gulls 13:30']);
   });
 
   test.each([
@@ -55,7 +55,7 @@ describe('a moved set', () => {
   test('is not announced again after its notice is dismissed', async () => {
     const phone = await launchWithPicks([gulls]);
     await syncFriday(phone, { lineup: [movedGulls] });
-    await phone.dispatch(dismissNotice(phone.getNotices()[0].id));
+    await phone.dispatchAction(dismissNotice(phone.getNotices()[0].id));
 
     await phone.restartStore();
 
@@ -64,7 +64,7 @@ describe('a moved set', () => {
 
   test('is announced at once when its reminder time has passed', async () => {
     const phone = await launchWithPicks([terns], { user: { defaultLeadMin: 15 } });
-    phone.setTime(getFridayInstant('19:55'));
+    phone.setTime(getFestivalInstant('19:55'));
 
     await syncFriday(phone, { lineup: [buildNamedSlot('Terns', '20:00-21:00')] });
 
@@ -84,23 +84,43 @@ describe('a moved set', () => {
   });
 });
 
-test('a replaced act gives one notice, and no reminder or pick', async () => {
-  const phone = await launchWithPicks([terns]);
-  phone.account.picks.clear();
+describe('a replaced act', () => {
+  let phone;
 
-  await syncFriday(phone, { lineup: [buildNamedSlot('Skuas', '20:30-21:30')] });
+  beforeEach(async () => {
+    phone = await launchWithPicks([terns]);
+    phone.account.picks.clear();
+    await syncFriday(phone, { lineup: [buildNamedSlot('Skuas', '20:30-21:30')] });
+  });
 
-  expect(phone.getNoticeTitles()).toEqual(['Terns is off the lineup']);
-  expect([phone.listScheduled(), selectPickedSlots(phone.getState())]).toEqual([[], []]);
+  test('gives one notice', () => {
+    expect(phone.getNoticeTitles()).toEqual(['Terns is off the lineup']);
+  });
+
+  test('loses its reminder', () => {
+    expect(phone.listScheduledNotifications()).toEqual([]);
+  });
+
+  test('loses its pick', () => {
+    expect(selectPickedSlots(phone.getState())).toEqual([]);
+  });
 });
 
-test('a cancelled festival day gives one notice and loses its reminders', async () => {
-  const phone = await launchWithPicks([gulls, terns]);
+describe('a cancelled festival day', () => {
+  let phone;
 
-  await syncFriday(phone, { status: 'cancelled' });
+  beforeEach(async () => {
+    phone = await launchWithPicks([gulls, terns]);
+    await syncFriday(phone, { status: 'cancelled' });
+  });
 
-  expect(phone.getNoticeTitles()).toEqual(['Low Sun Festival on Fri 21 May is cancelled']);
-  expect(phone.listScheduled()).toEqual([]);
+  test('gives one notice', () => {
+    expect(phone.getNoticeTitles()).toEqual(['Low Sun Festival on Fri 21 May is cancelled']);
+  });
+
+  test('loses its reminders', () => {
+    expect(phone.listScheduledNotifications()).toEqual([]);
+  });
 });
 
 test.each([
@@ -115,7 +135,7 @@ test.each([
   await phone.restartStore();
 
   expect(phone.getNoticeTitles()).toEqual([`Friday Session ${titleSuffix}`]);
-  expect(phone.listScheduled()).toEqual(expectedLines);
+  expect(phone.listScheduledNotifications()).toEqual(expectedLines);
 });
 
 describe('an unpublished festival', () => {
@@ -133,11 +153,16 @@ describe('an unpublished festival', () => {
     return phone;
   }
 
-  test('gives one notice and suspends its reminders', async () => {
+  test('gives one notice', async () => {
     const phone = await launchUnpublished();
 
     expect(phone.getNoticeTitles()).toEqual(['Low Sun Festival is no longer listed']);
-    expect(phone.listScheduled()).toEqual([]);
+  });
+
+  test('suspends its reminders', async () => {
+    const phone = await launchUnpublished();
+
+    expect(phone.listScheduledNotifications()).toEqual([]);
   });
 
   test('replaces its notice when published again', async () => {
@@ -156,35 +181,65 @@ describe('an unpublished festival', () => {
 
     await phone.restartStore();
 
-    expect(phone.listScheduled()).toEqual(['Gulls 13:20', 'Terns 20:00']);
+    expect(phone.listScheduledNotifications()).toEqual(['Gulls 13:20', 'Terns 20:00']);
   });
 });
 
-test('a resync changes no reminder and announces nothing', async () => {
-  const phone = await launchWithPicks([gulls]);
-  await phone.dispatch(discardSyncCursor());
+describe('a resync', () => {
+  let phone;
 
-  await phone.syncStore();
+  beforeEach(async () => {
+    phone = await launchWithPicks([gulls]);
+    await phone.dispatchAction(discardSyncCursor());
+    await phone.syncStore();
+  });
 
-  expect([phone.listScheduled(), phone.getNotices()]).toEqual([['Gulls 13:20'], []]);
+  test('changes no reminder', () => {
+    expect(phone.listScheduledNotifications()).toEqual(['Gulls 13:20']);
+  });
+
+  test('announces nothing', () => {
+    expect(phone.getNotices()).toEqual([]);
+  });
 });
 
-test('a lost catalog cache changes no reminder and announces nothing', async () => {
-  const phone = await launchWithPicks([gulls]);
-  phone.device.setState({ isOnline: false });
-  await removeDocuments(phone.services.storage, ['performances']);
+describe('a lost catalog cache', () => {
+  let phone;
 
-  await phone.restartStore();
+  beforeEach(async () => {
+    phone = await launchWithPicks([gulls]);
+    phone.device.setState({ isOnline: false });
+    await removeDocuments(phone.services.storage, ['performances']);
+    await phone.restartStore();
+  });
 
-  expect(selectPickedSlots(phone.getState())).toEqual([]);
-  expect([phone.listScheduled(), phone.getNotices()]).toEqual([['Gulls 13:20'], []]);
+  test('leaves no picked slot', () => {
+    expect(selectPickedSlots(phone.getState())).toEqual([]);
+  });
+
+  test('changes no reminder', () => {
+    expect(phone.listScheduledNotifications()).toEqual(['Gulls 13:20']);
+  });
+
+  test('announces nothing', () => {
+    expect(phone.getNotices()).toEqual([]);
+  });
 });
 
-test('the eviction of a past festival announces nothing', async () => {
-  const phone = await launchWithPicks([gulls]);
-  phone.setTime('2027-06-15T12:00:00.000Z');
+describe('the eviction of a past festival', () => {
+  let phone;
 
-  await phone.restartStore();
+  beforeEach(async () => {
+    phone = await launchWithPicks([gulls]);
+    phone.setTime('2027-06-15T12:00:00.000Z');
+    await phone.restartStore();
+  });
 
-  expect([phone.getState().reminders.targetsById, phone.getNotices()]).toEqual([{}, []]);
+  test('removes its tracked targets', () => {
+    expect(phone.getState().reminders.targetsById).toEqual({});
+  });
+
+  test('announces nothing', () => {
+    expect(phone.getNotices()).toEqual([]);
+  });
 });

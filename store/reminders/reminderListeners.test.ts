@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
-import { launchWithPicks } from '../../test/launchWithPicks';
-import { addServerPicks, buildNamedSlot, getFridayInstant } from '../../test/timetableFixtures';
+import { buildNamedSlot, getFestivalInstant } from '../../test/festivalBuilders';
+import { addServerPicks, launchWithPicks } from '../../test/festivalPhone';
 import { selectPickedSlots } from '../member/memberSelectors';
 import { togglePick } from '../member/memberThunks';
 import { signOut } from '../session/sessionThunks';
@@ -22,16 +22,16 @@ describe('picking', () => {
   test('sets a reminder at the default lead', async () => {
     const phone = await launchWithPicks([gulls], { user: { defaultLeadMin: 30 } });
 
-    expect(phone.listScheduled()).toEqual(['Gulls 18:30']);
+    expect(phone.listScheduledNotifications()).toEqual(['Gulls 18:30']);
   });
 
   test('uses a shorter lead when the default has passed', async () => {
     const phone = await launchWithUnpickedSlots([terns]);
-    phone.setTime(getFridayInstant('19:38'));
+    phone.setTime(getFestivalInstant('19:38'));
 
-    await phone.dispatch(togglePick(terns, 'festival-1'));
+    await phone.dispatchAction(togglePick(terns, 'festival-1'));
 
-    expect(phone.listScheduled()).toEqual(['Terns 19:40']);
+    expect(phone.listScheduledNotifications()).toEqual(['Terns 19:40']);
   });
 
   test('one of three slots of an artist sets one reminder', async () => {
@@ -41,7 +41,7 @@ describe('picking', () => {
     ]);
 
     expect(selectPickedSlots(phone.getState())).toHaveLength(1);
-    expect(phone.listScheduled()).toEqual(['Gulls 18:50']);
+    expect(phone.listScheduledNotifications()).toEqual(['Gulls 18:50']);
   });
 
   test('requests the permission only the first time', async () => {
@@ -50,8 +50,8 @@ describe('picking', () => {
     phone.updateFriday({ lineup: [gulls, terns] });
     await phone.syncStore();
 
-    await phone.dispatch(togglePick(gulls, 'festival-1'));
-    await phone.dispatch(togglePick(terns, 'festival-1'));
+    await phone.dispatchAction(togglePick(gulls, 'festival-1'));
+    await phone.dispatchAction(togglePick(terns, 'festival-1'));
 
     expect(requestPermission).toHaveBeenCalledTimes(1);
   });
@@ -70,7 +70,7 @@ describe('picking', () => {
 
     await phone.syncStore();
 
-    expect(phone.listScheduled()).toEqual(['Gulls 18:50']);
+    expect(phone.listScheduledNotifications()).toEqual(['Gulls 18:50']);
   });
 });
 
@@ -78,9 +78,9 @@ describe('a reminder is removed', () => {
   test('with its pick', async () => {
     const phone = await launchWithPicks([gulls, terns]);
 
-    await phone.dispatch(togglePick(gulls, 'festival-1'));
+    await phone.dispatchAction(togglePick(gulls, 'festival-1'));
 
-    expect(phone.listScheduled()).toEqual(['Terns 19:35']);
+    expect(phone.listScheduledNotifications()).toEqual(['Terns 19:35']);
   });
 
   test('without a notice when another phone removes its pick', async () => {
@@ -89,24 +89,25 @@ describe('a reminder is removed', () => {
 
     await phone.syncStore();
 
-    expect([phone.listScheduled(), phone.getNotices()]).toEqual([[], []]);
+    expect(phone.listScheduledNotifications()).toEqual([]);
+    expect(phone.getNotices()).toEqual([]);
   });
 
   test('when the server refuses its pick', async () => {
     const phone = await launchWithUnpickedSlots([terns]);
     phone.updateFriday({ lineup: [gulls] });
 
-    await phone.dispatch(togglePick(terns, 'festival-1'));
+    await phone.dispatchAction(togglePick(terns, 'festival-1'));
 
-    expect(phone.listScheduled()).toEqual(['Gulls 18:50']);
+    expect(phone.listScheduledNotifications()).toEqual(['Gulls 18:50']);
   });
 
   test('at sign-out', async () => {
     const phone = await launchWithPicks([gulls]);
 
-    await phone.dispatch(signOut());
+    await phone.dispatchAction(signOut());
 
-    expect(phone.listScheduled()).toEqual([]);
+    expect(phone.listScheduledNotifications()).toEqual([]);
   });
 });
 
@@ -123,14 +124,14 @@ test('a new reminder replaces the one of the same target', async () => {
   const phone = await launchWithPicks([gulls]);
   const [target] = selectPendingReminders(phone.getState());
 
-  await phone.dispatch(setReminders([{ target, leadMin: 5 }]));
+  await phone.dispatchAction(setReminders([{ target, leadMin: 5 }]));
 
-  expect(phone.listScheduled()).toEqual(['Gulls 18:55']);
+  expect(phone.listScheduledNotifications()).toEqual(['Gulls 18:55']);
 });
 
 describe('with 70 reminders', () => {
   const lineup = range(10, 80).map(index => buildNamedSlot(`${index}`, `12:${index}-14:00`));
-  const listScheduledIds = phone => phone.listScheduled().map(line => parseInt(line));
+  const listScheduledIds = phone => phone.listScheduledNotifications().map(line => parseInt(line));
 
   test('the system holds the earliest 50', async () => {
     const phone = await launchWithPicks(lineup);
@@ -141,7 +142,7 @@ describe('with 70 reminders', () => {
   test('the rest are scheduled offline once earlier ones have fired', async () => {
     const phone = await launchWithPicks(lineup);
     phone.device.setState({ isOnline: false });
-    phone.setTime(getFridayInstant('12:29'));
+    phone.setTime(getFestivalInstant('12:29'));
 
     await phone.enterForeground();
 

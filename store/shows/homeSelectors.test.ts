@@ -38,13 +38,22 @@ test('takes this week as the six days after today', async () => {
   expect(getIds(weekShows)).toEqual(['15T00:00', '20T23:59']);
 });
 
-test('lists six shows of a busy week and counts them all', async () => {
+test('lists six shows of a busy week', async () => {
   const times = { startAt: '2027-05-15T20:00:00.000Z', endAt: '2027-05-15T22:00:00.000Z' };
   const performances = range(80).map(index => buildPerformance({ id: `show-${index}`, ...times }));
 
-  const { weekShows, weekShowCount } = await loadHomeContent({ performances });
+  const { weekShows } = await loadHomeContent({ performances });
 
-  expect([weekShows.length, weekShowCount]).toEqual([6, 80]);
+  expect(weekShows).toHaveLength(6);
+});
+
+test('counts every show of a busy week', async () => {
+  const times = { startAt: '2027-05-15T20:00:00.000Z', endAt: '2027-05-15T22:00:00.000Z' };
+  const performances = range(80).map(index => buildPerformance({ id: `show-${index}`, ...times }));
+
+  const { weekShowCount } = await loadHomeContent({ performances });
+
+  expect(weekShowCount).toBe(80);
 });
 
 test('lists the three newest stories', async () => {

@@ -23,7 +23,7 @@ const selectPickedSlotsByFestivalId = createSelector([selectPickedSlots], slots 
 );
 
 /** In time order. */
-export function selectFestivalPickedSlots(state: RootState, festivalId: string): ScheduledSlot[] {
+function selectFestivalPickedSlots(state: RootState, festivalId: string): ScheduledSlot[] {
   return selectPickedSlotsByFestivalId(state)[festivalId] ?? NO_SLOTS;
 }
 

@@ -1,4 +1,4 @@
-import { buildUpdate } from '../../test/buildUpdate';
+import { buildUpdate } from '../../test/builders';
 import { createTestPhone, flushPromises } from '../../test/createTestPhone';
 import { signOut } from '../session/sessionThunks';
 import { requestSync } from '../sync/syncSlice';

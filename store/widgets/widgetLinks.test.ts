@@ -36,7 +36,7 @@ async function prepareWidget(kind) {
   store.dispatch(enqueueWrite({ kind: 'saveTicket', ticket: buildTicket() }));
   store.dispatch(togglePick(SLOT, 'festival-1'));
   await jest.advanceTimersByTimeAsync(2000);
-  store.close();
+  store.closeStore();
   return {
     content: findWidgetContent(JSON.parse(phone.device.getState().widgetSnapshotJson), kind),
     openUrl: url => launchApp(phone, url.replace(DEEP_LINK_PREFIX, '')),

@@ -123,7 +123,7 @@ async function runOperations(operations) {
   for (const name of ['sync', 'wait', 'signIn', 'sync', 'wait']) {
     await actions[name]();
   }
-  store.close();
+  store.closeStore();
   jest.clearAllTimers();
   return { state: store.getState(), account: phone.account };
 }

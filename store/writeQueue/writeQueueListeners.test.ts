@@ -1,5 +1,10 @@
 import { buildPerformance, buildTicket } from '../../test/builders';
-import { createTestPhone, flushPromises, MEMBER_LOGIN } from '../../test/createTestPhone';
+import {
+  createTestPhone,
+  flushPromises,
+  interceptNextRequest,
+  MEMBER_LOGIN,
+} from '../../test/createTestPhone';
 import { selectTickets } from '../member/memberSelectors';
 import { selectNotices } from '../noticesSlice';
 import { signIn, signOut } from '../session/sessionThunks';
@@ -25,13 +30,7 @@ async function saveTickets(...tickets) {
 
 /** Lets `handleWrite` answer the next PUT; the server answers everything else. */
 function interceptNextWrite(handleWrite) {
-  phone.network.handleRequest = request => {
-    if (request.method !== 'PUT') {
-      return phone.server.handleRequest(request);
-    }
-    phone.network.handleRequest = phone.server.handleRequest;
-    return handleWrite(request);
-  };
+  interceptNextRequest(phone, request => request.method === 'PUT', handleWrite);
 }
 
 function getServerTicketIds(account = phone.account) {

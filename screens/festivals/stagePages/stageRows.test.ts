@@ -1,4 +1,4 @@
-import { buildSet, FRIDAY, getInstant } from '../../../test/festivalSets';
+import { buildSet, FRIDAY, getFestivalInstant } from '../../../test/festivalBuilders';
 import { buildStageRows, getCurrentRowIndex } from './stageRows';
 
 const earlySet = buildSet('Early', '18:00-19:00');
@@ -16,5 +16,5 @@ test.each([
   ['the heading of the first set after midnight', '25:00', 'midnightHeading'],
   ['the first set when all have ended', '27:00', earlySet],
 ])('the current row is %s', (_description, time, expected) => {
-  expect(rows[getCurrentRowIndex(rows, getInstant(time))]).toBe(expected);
+  expect(rows[getCurrentRowIndex(rows, getFestivalInstant(time))]).toBe(expected);
 });
