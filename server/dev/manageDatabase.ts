@@ -1,4 +1,5 @@
 import { connectDatabase, type Database } from '../src/database/connectDatabase.ts';
+import { describeError } from '../src/describeError.ts';
 import { createLogger } from '../src/logger.ts';
 import { runCommand } from '../src/runCommand.ts';
 import { grantEditor } from '../src/accounts/grantEditor.ts';
@@ -27,7 +28,7 @@ async function runOnDatabase<Result>(
   const database = connectDatabase(DEV_DATABASE_URL, createLogger('warn'));
   await database.$client.query('select 1').catch((error: unknown) => {
     throw new Error(
-      `Cannot open database ${getDatabaseName(DEV_DATABASE_URL)} (${String(error)}). Start PostgreSQL or set DATABASE_URL; \`npm run dev\` creates the database.`,
+      `Cannot open database ${getDatabaseName(DEV_DATABASE_URL)} (${describeError(error)}). Start PostgreSQL or set DATABASE_URL; \`npm run dev\` creates the database.`,
       { cause: error },
     );
   });

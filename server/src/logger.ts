@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import type { Config } from './config.ts';
+import { describeError } from './describeError.ts';
 
 /** Omits query parameters and request bodies, which errors carry and which can hold secrets. */
 export function serializeError(error: unknown): object {
@@ -8,7 +9,7 @@ export function serializeError(error: unknown): object {
     return { query: error.query, ...serializeError(error.cause) };
   }
   if (error instanceof Error) {
-    return { type: error.name, message: error.message, stack: error.stack };
+    return { type: error.name, message: describeError(error), stack: error.stack };
   }
   return { message: String(error) };
 }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { omit, uniq, without } from 'es-toolkit';
 import { artists } from '../artists/tables.ts';
 import { assertReferencesExist } from '../catalog/assertReferencesExist.ts';
@@ -6,7 +6,7 @@ import { isAlbumVisible, isArtistVisible } from '../catalog/visibility.ts';
 import type { CatalogWrite } from '../catalog/writeCatalog.ts';
 import { containsSearchText } from '../database/conditions.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { applySelection, type Selection } from '../database/selection.ts';
+import { applySelection, narrowSelection, type Selection } from '../database/selection.ts';
 import type { Album, AlbumInput } from './schemas.ts';
 import { additionalAlbumArtists, albums } from './tables.ts';
 
@@ -35,11 +35,7 @@ export function findAlbums(database: Database, selection: Selection): Promise<Al
 }
 
 export function findVisibleAlbums(database: Database, selection: Selection): Promise<Album[]> {
-  return selectAlbums(
-    database,
-    { ...selection, where: and(selection.where, isAlbumVisible) },
-    isArtistVisible,
-  );
+  return selectAlbums(database, narrowSelection(selection, isAlbumVisible), isArtistVisible);
 }
 
 function selectAlbumIdsByArtist(artistCondition: SQL): SQL {

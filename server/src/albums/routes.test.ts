@@ -99,3 +99,9 @@ test('refuses a javascript: streaming link', async () => {
     'links.0.url': 'Enter a web address, like https://example.com',
   });
 });
+
+test('matches nothing for a query that normalizes to empty text', async () => {
+  await createAlbum(server);
+
+  expect(await fetchTitles({ q: '’' })).toEqual([]);
+});

@@ -1,9 +1,9 @@
-import { and, getTableColumns } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { isArtistVisible } from '../catalog/visibility.ts';
 import type { CatalogWrite } from '../catalog/writeCatalog.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { applySelection, type Selection } from '../database/selection.ts';
+import { applySelection, narrowSelection, type Selection } from '../database/selection.ts';
 import type { Artist, ArtistInput, ArtistSummary } from './schemas.ts';
 import { artists } from './tables.ts';
 
@@ -15,18 +15,17 @@ export function findArtists(database: Database, selection: Selection): Promise<A
 }
 
 export function findVisibleArtists(database: Database, selection: Selection): Promise<Artist[]> {
-  return findArtists(database, { ...selection, where: and(selection.where, isArtistVisible) });
+  return findArtists(database, narrowSelection(selection, isArtistVisible));
 }
 
 export function findVisibleArtistSummaries(
   database: Database,
   selection: Selection,
 ): Promise<ArtistSummary[]> {
-  const where = and(selection.where, isArtistVisible);
-  return applySelection(database.select(summaryColumns).from(artists).$dynamic(), {
-    ...selection,
-    where,
-  });
+  return applySelection(
+    database.select(summaryColumns).from(artists).$dynamic(),
+    narrowSelection(selection, isArtistVisible),
+  );
 }
 
 export async function saveArtist(

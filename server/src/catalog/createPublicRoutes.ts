@@ -1,4 +1,4 @@
-import { and, gt, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { defineRoute, type Route } from '../http/defineRoute.ts';
 import { idParamsSchema, instantSchema } from '../http/fieldSchemas.ts';
@@ -24,7 +24,13 @@ export function createPublicRoutes<
   Input extends CatalogInput,
   Query extends z.infer<typeof listQuerySchema>,
 >(resource: CatalogResource<Entity, Input>, list: ListDefinition<Entity, Query>): Route[] {
-  const { path, table } = resource;
+  const { entityType, path, table } = resource;
+
+  function hasChangedSince(instant: string): SQL {
+    return sql`${table.id} in (
+      select entity_id from catalog_changes where entity_type = ${entityType} and changed_at > ${instant})`;
+  }
+
   return [
     defineRoute({
       method: 'get',
@@ -39,7 +45,7 @@ export function createPublicRoutes<
           selection => resource.finders.public(database, selection),
           and(
             list.getFilter?.(query),
-            query.updatedSince ? gt(table.updatedAt, query.updatedSince) : undefined,
+            query.updatedSince ? hasChangedSince(query.updatedSince) : undefined,
           ),
           { ...list.getOrder(query), idColumn: table.id },
           query,

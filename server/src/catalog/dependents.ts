@@ -7,40 +7,48 @@ import { lineupSlots, performances } from '../performances/tables.ts';
 import { setlists } from '../setlists/tables.ts';
 import type { EntityType } from './schemas.ts';
 
-interface DependentLink {
+/** Leads from the rows whose `matchColumn` holds an id to the entities in their `idColumn`. */
+interface EntityLink {
   entityType: EntityType;
   idColumn: PgColumn;
-  foreignKey: PgColumn;
+  matchColumn: PgColumn;
 }
 
-const DEPENDENT_LINKS: Record<EntityType, DependentLink[]> = {
+const DEPENDENT_LINKS: Record<EntityType, EntityLink[]> = {
   artist: [
-    { entityType: 'album', idColumn: albums.id, foreignKey: albums.artistId },
+    { entityType: 'album', idColumn: albums.id, matchColumn: albums.artistId },
     {
       entityType: 'album',
       idColumn: additionalAlbumArtists.albumId,
-      foreignKey: additionalAlbumArtists.artistId,
+      matchColumn: additionalAlbumArtists.artistId,
     },
     {
       entityType: 'performance',
       idColumn: lineupSlots.performanceId,
-      foreignKey: lineupSlots.artistId,
+      matchColumn: lineupSlots.artistId,
     },
-    { entityType: 'setlist', idColumn: setlists.id, foreignKey: setlists.artistId },
+    { entityType: 'setlist', idColumn: setlists.id, matchColumn: setlists.artistId },
   ],
   venue: [
-    { entityType: 'festival', idColumn: festivals.id, foreignKey: festivals.venueId },
-    { entityType: 'performance', idColumn: performances.id, foreignKey: performances.venueId },
+    { entityType: 'festival', idColumn: festivals.id, matchColumn: festivals.venueId },
+    { entityType: 'performance', idColumn: performances.id, matchColumn: performances.venueId },
   ],
   festival: [
-    { entityType: 'performance', idColumn: performances.id, foreignKey: performances.festivalId },
+    { entityType: 'performance', idColumn: performances.id, matchColumn: performances.festivalId },
   ],
   performance: [
-    { entityType: 'setlist', idColumn: setlists.id, foreignKey: setlists.performanceId },
+    { entityType: 'setlist', idColumn: setlists.id, matchColumn: setlists.performanceId },
   ],
   album: [],
   setlist: [],
   news: [],
+};
+
+/** A performance's `hasSetlist` reflects its setlists. */
+const SETLIST_OWNER_LINK: EntityLink = {
+  entityType: 'performance',
+  idColumn: setlists.performanceId,
+  matchColumn: setlists.id,
 };
 
 export interface EntityIds {
@@ -48,19 +56,38 @@ export interface EntityIds {
   ids: string[];
 }
 
+async function followLinks(
+  database: Database,
+  links: EntityLink[],
+  ids: string[],
+): Promise<EntityIds[]> {
+  const linkedEntities: EntityIds[] = [];
+  for (const link of links) {
+    const rows = await database
+      .selectDistinct({ id: link.idColumn })
+      .from(link.idColumn.table)
+      .where(isAnyOf(link.matchColumn, ids));
+    linkedEntities.push({ entityType: link.entityType, ids: rows.map(row => String(row.id)) });
+  }
+  return linkedEntities;
+}
+
 /** Returns the entities that refer directly to any of `ids`, drafts included. */
-export async function findDependents(
+export function findDependents(
   database: Database,
   entityType: EntityType,
   ids: string[],
 ): Promise<EntityIds[]> {
-  const dependents: EntityIds[] = [];
-  for (const link of DEPENDENT_LINKS[entityType]) {
-    const rows = await database
-      .selectDistinct({ id: link.idColumn })
-      .from(link.idColumn.table)
-      .where(isAnyOf(link.foreignKey, ids));
-    dependents.push({ entityType: link.entityType, ids: rows.map(row => String(row.id)) });
-  }
-  return dependents;
+  return followLinks(database, DEPENDENT_LINKS[entityType], ids);
+}
+
+/** Returns the entities whose public form can change directly with any of `ids`. */
+export function findAffectedEntities(
+  database: Database,
+  entityType: EntityType,
+  ids: string[],
+): Promise<EntityIds[]> {
+  return entityType === 'setlist'
+    ? followLinks(database, [SETLIST_OWNER_LINK], ids)
+    : findDependents(database, entityType, ids);
 }

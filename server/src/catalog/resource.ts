@@ -33,8 +33,6 @@ export interface CatalogResource<Entity extends CatalogEntity, Input extends Cat
   finders: Record<Audience, (database: Database, selection: Selection) => Promise<Entity[]>>;
   /** Inserts the entity, or updates it when `previous` is given. */
   saveEntity: (write: CatalogWrite, id: string, input: Input, previous?: Entity) => Promise<void>;
-  /** Marks another entity whose public form reflects `entity`. */
-  markOwnerChanged?: (write: CatalogWrite, entity: Entity) => Promise<void>;
 }
 
 /** Returns the entity with `id`; throws 404 if `audience` cannot see one. */

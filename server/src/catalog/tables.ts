@@ -3,6 +3,7 @@ import {
   bigint,
   boolean,
   check,
+  index,
   jsonb,
   pgEnum,
   pgTable,
@@ -35,8 +36,15 @@ export const catalogChanges = pgTable(
     entityType: entityType().notNull(),
     entityId: uuid().notNull(),
     version: bigint({ mode: 'number' }).notNull().unique(),
+    /** Unlike the entity's `updatedAt`, it also advances when a dependency changes. */
+    changedAt: instant()
+      .notNull()
+      .default(sql`now()`),
   },
-  table => [primaryKey({ columns: [table.entityType, table.entityId] })],
+  table => [
+    primaryKey({ columns: [table.entityType, table.entityId] }),
+    index('catalog_changes_changed_at').on(table.entityType, table.changedAt),
+  ],
 );
 
 /**

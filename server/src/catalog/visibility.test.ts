@@ -11,6 +11,7 @@ import {
   createSetlist,
   createVenue,
   setPublished,
+  updateEntity,
 } from '../../test/catalogFixtures.ts';
 import { useTestServer } from '../../test/testServer.ts';
 import { routes } from '../routes.ts';
@@ -159,4 +160,39 @@ test('hides a draft from an editor on a public route, whose response is shared',
   const response = await server.editor.get(`/artists/${catalog.artist.id}`);
 
   expect(response.status).toBe(404);
+});
+
+test('syncs hasSetlist when the artist of a setlist, who has no slot, becomes a draft', async () => {
+  const { supportArtist, day } = catalog;
+  await createSetlist(server, { artistId: supportArtist.id, performanceId: day.id });
+  const { cursor } = await fetchBody('/catalog/changes');
+
+  await setPublished(server, 'artists', supportArtist, false);
+
+  const { changes } = await fetchBody('/catalog/changes', { cursor });
+  expect(changes.performances).toContainEqual(
+    expect.objectContaining({ id: day.id, hasSetlist: false }),
+  );
+});
+
+test('lists under updatedSince an album that became visible through its artist', async () => {
+  const { body: draft } = await setPublished(server, 'artists', catalog.artist, false);
+
+  await setPublished(server, 'artists', catalog.artist, true);
+
+  const { items } = await fetchBody('/albums', { updatedSince: draft.updatedAt });
+  expect(items).toMatchObject([{ id: catalog.album.id }]);
+});
+
+test('syncs both performances when a setlist moves between them', async () => {
+  const { setlist, gig, day } = catalog;
+  const { cursor } = await fetchBody('/catalog/changes');
+
+  await updateEntity(server, 'setlists', setlist, { performanceId: day.id }).expect(200);
+
+  const { performances } = (await fetchBody('/catalog/changes', { cursor })).changes;
+  expect(Object.fromEntries(performances.map(({ id, hasSetlist }) => [id, hasSetlist]))).toEqual({
+    [gig.id]: false,
+    [day.id]: true,
+  });
 });

@@ -21,8 +21,10 @@ export const isPerformanceVisible: SQL = sql`(performances.published
   and (performances.festival_id is null
     or exists (select from festivals where festivals.id = performances.festival_id and ${isFestivalVisible})))`;
 
-export const isLineupSlotVisible: SQL = sql`(
-  exists (select from artists where artists.id = lineup_slots.artist_id and ${isArtistVisible})
+export const isSlotArtistVisible: SQL = sql`
+  exists (select from artists where artists.id = lineup_slots.artist_id and ${isArtistVisible})`;
+
+export const isLineupSlotVisible: SQL = sql`(${isSlotArtistVisible}
   and exists (select from performances where performances.id = lineup_slots.performance_id and ${isPerformanceVisible}))`;
 
 export const isSetlistVisible: SQL = sql`(setlists.published

@@ -7,5 +7,8 @@ export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
 
 /** Matches rows whose normalized `searchColumn` contains `query`, taken literally. */
 export function containsSearchText(searchColumn: SQLWrapper, query: string): SQL {
-  return sql`${searchColumn} like '%' || escape_like_pattern(normalize_search_text(${query})) || '%'`;
+  const normalizedQuery = sql`normalize_search_text(${query})`;
+  // A query of apostrophes alone normalizes to '', which every text contains.
+  return sql`(${normalizedQuery} <> ''
+    and ${searchColumn} like '%' || escape_like_pattern(${normalizedQuery}) || '%')`;
 }

@@ -5,6 +5,8 @@ import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+export const COLUMN_CASING = 'snake_case';
+
 /** A connection pool or an open transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 export type DatabaseConnection = NodePgDatabase & { $client: pg.Pool };
@@ -23,5 +25,5 @@ export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseCo
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
 
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return drizzle({ client: pool, casing: COLUMN_CASING });
 }

@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { and, type SQL } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 
 /** The rows that a `find…` query function returns. */
@@ -6,6 +6,11 @@ export interface Selection {
   where: SQL | undefined;
   orderBy?: SQL[];
   limit?: number;
+}
+
+/** Returns `selection` restricted to the rows that also meet `condition`. */
+export function narrowSelection(selection: Selection, condition: SQL | undefined): Selection {
+  return { ...selection, where: and(selection.where, condition) };
 }
 
 export function applySelection<Query extends PgSelect>(

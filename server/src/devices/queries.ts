@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import type { Database } from '../database/connectDatabase.ts';
+import { runTransaction } from '../database/transactions.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Session } from '../sessions/authorizeRequest.ts';
 import { hashToken } from '../sessions/tokens.ts';
@@ -23,7 +24,7 @@ export async function registerDevice(
     timeZone: timeZone ?? null,
     registeredAt: getNow().toISOString(),
   };
-  await database.transaction(async transaction => {
+  await runTransaction(database, async transaction => {
     await transaction
       .delete(devices)
       .where(and(eq(devices.tokenHash, device.tokenHash), ne(devices.userId, device.userId)));

@@ -44,3 +44,12 @@ test('creates an entity as a draft by default', async () => {
 
   expect(response.body.published).toBe(false);
 });
+
+test('names a dependent once that refers to the artist twice', async () => {
+  const { id } = await createArtist(server);
+  await createAlbum(server, { title: 'Slow Ferry', artistId: id, additionalArtistIds: [id, id] });
+
+  const response = await server.editor.delete(`/editor/artists/${id}`);
+
+  expect(response.body.message).toBe('This is used by “Slow Ferry”. Remove it there first.');
+});

@@ -10,9 +10,8 @@ import {
 import type { EntityType } from '../catalog/schemas.ts';
 import type { CatalogWrite } from '../catalog/writeCatalog.ts';
 import type { Database } from '../database/connectDatabase.ts';
+import { formatList, MAX_LISTED_ITEM_COUNT } from '../formatList.ts';
 import { HttpError } from '../http/errors.ts';
-
-const MAX_NAMED_DEPENDENT_COUNT = 3;
 
 async function markEntityChanged<Entity extends CatalogEntity, Input extends CatalogInput>(
   write: CatalogWrite,
@@ -21,7 +20,6 @@ async function markEntityChanged<Entity extends CatalogEntity, Input extends Cat
 ): Promise<Entity> {
   const entity = await getEntity(write.transaction, resource, id, 'editor');
   await write.markChanged(resource.entityType, [id]);
-  await resource.markOwnerChanged?.(write, entity);
   return entity;
 }
 
@@ -80,13 +78,10 @@ async function assertUnused(database: Database, entityType: EntityType, id: stri
   }
   const references = await findEntityReferences(
     database,
-    dependentIds.slice(0, MAX_NAMED_DEPENDENT_COUNT),
+    dependentIds.slice(0, MAX_LISTED_ITEM_COUNT),
     'editor',
   );
   const names = references.map(reference => `“${reference.title}”`);
-  const unnamedCount = dependentIds.length - names.length;
-  const usage = new Intl.ListFormat('en').format(
-    unnamedCount > 0 ? [...names, `${unnamedCount} more`] : names,
-  );
+  const usage = formatList(names, dependentIds.length);
   throw new HttpError(409, 'in_use', `This is used by ${usage}. Remove it there first.`);
 }

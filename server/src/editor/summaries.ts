@@ -2,8 +2,9 @@ import { and, sql, type SQL } from 'drizzle-orm';
 import { findDraftReferences, REFERENCE_SOURCES } from '../catalog/entityReferences.ts';
 import { ENTITY_TYPES, type EntityType } from '../catalog/schemas.ts';
 import { isAnyOf } from '../database/conditions.ts';
-import type { Database } from '../database/connectDatabase.ts';
+import type { Database, DatabaseConnection } from '../database/connectDatabase.ts';
 import type { Selection } from '../database/selection.ts';
+import { runTransaction } from '../database/transactions.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { instantSchema } from '../http/fieldSchemas.ts';
 import { findPage, type Page } from '../http/pagination.ts';
@@ -89,10 +90,10 @@ export function findSummaryPage(
 
 /** Returns loose matches for `title`, best first. The app decides which of them to warn about. */
 export function findSimilarSummaries(
-  database: Database,
+  database: DatabaseConnection,
   { entityType, title }: SimilarQuery,
 ): Promise<EntitySummary[]> {
-  return database.transaction(async transaction => {
+  return runTransaction(database, async transaction => {
     const matcher = await prepareFuzzyMatcher(transaction, title, MIN_WORD_SIMILARITY);
     return findSummaries(transaction, entityType, {
       where: matcher.getCondition(sql`search_text`),

@@ -12,7 +12,7 @@ import {
 } from '../catalog/visibility.ts';
 import { isAnyOf } from '../database/conditions.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { applySelection, type Selection } from '../database/selection.ts';
+import { applySelection, narrowSelection, type Selection } from '../database/selection.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { HttpError } from '../http/errors.ts';
 import { findVisiblePerformances } from '../performances/queries.ts';
@@ -82,10 +82,7 @@ export function findVisibleFavoriteRows(
   const { targetId, targetType, createdAt } = favorites;
   return applySelection(
     database.select({ id: targetId, targetType, createdAt }).from(favorites).$dynamic(),
-    {
-      ...selection,
-      where: and(selection.where, or(...FAVORITE_TARGET_TYPES.map(hasVisibleTarget))),
-    },
+    narrowSelection(selection, or(...FAVORITE_TARGET_TYPES.map(hasVisibleTarget))),
   );
 }
 

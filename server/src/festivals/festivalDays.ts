@@ -1,9 +1,11 @@
 import { TZDate } from '@date-fns/tz';
-import { format, parseISO, subDays } from 'date-fns';
+import { addHours, format, isAfter, parseISO, subDays } from 'date-fns';
 import type { Festival } from './schemas.ts';
 
 /** A festival day runs from this hour to the same hour of the next date, in the venue's zone. */
 export const FESTIVAL_DAY_START_HOUR = 6;
+
+export const MAX_FESTIVAL_SLOT_HOURS = 24;
 
 /** Returns the festival day (`yyyy-MM-dd`) that contains `instant`. */
 export function getFestivalDate(instant: string, timeZone: string): string {
@@ -17,6 +19,10 @@ export function isWithinFestival(
   festival: Pick<Festival, 'startDate' | 'endDate'>,
 ): boolean {
   return festival.startDate <= date && date <= festival.endDate;
+}
+
+export function isFestivalSlotTooLong(startAt: string, endAt: string): boolean {
+  return isAfter(endAt, addHours(startAt, MAX_FESTIVAL_SLOT_HOURS));
 }
 
 export function formatFestivalDayTitle(festivalName: string, festivalDate: string): string {

@@ -1,8 +1,8 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { isFestivalVisible } from '../catalog/visibility.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { applySelection, type Selection } from '../database/selection.ts';
+import { applySelection, narrowSelection, type Selection } from '../database/selection.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { getVenueTimeZone } from '../venues/queries.ts';
 import type { Festival } from './schemas.ts';
@@ -21,7 +21,7 @@ export function findVisibleFestivals(
   database: Database,
   selection: Selection,
 ): Promise<Festival[]> {
-  return findFestivals(database, { ...selection, where: and(selection.where, isFestivalVisible) });
+  return findFestivals(database, narrowSelection(selection, isFestivalVisible));
 }
 
 /** Returns the festival, published or not; throws 404 if none has `festivalId`. */

@@ -35,6 +35,14 @@ test('shows the festival poster on a day without one', async () => {
   expect((await fetchFriday()).posterUrl).toBe('https://example.com/sun.jpg');
 });
 
+test('gives an editor a day without the inherited poster, so that a save does not store it', async () => {
+  await updateEntity(server, 'festivals', festival, { posterUrl: 'https://example.com/sun.jpg' });
+
+  const response = await server.editor.get(`/editor/performances/${friday.id}/detail`);
+
+  expect(response.body.entity.posterUrl).toBeNull();
+});
+
 test('moves slots to a renamed stage', async () => {
   await updateEntity(server, 'festivals', festival, { stages: ['Main Stage', 'The Tent'] });
 

@@ -13,7 +13,7 @@ const requestErrorSchema = z.object({
 /** SQLSTATE classes: connection, resources, prerequisite state and operator intervention. */
 const UNAVAILABLE_SQLSTATE = /^(08|53|55|57)/;
 
-/** Starting a transaction reports a refused connection without Drizzle's wrapper. */
+/** The rate limiter reports a refused connection without Drizzle's wrapper. */
 const refusedConnectionSchema = z.object({ code: z.literal('ECONNREFUSED') });
 
 function isDatabaseUnavailable(error: unknown): boolean {

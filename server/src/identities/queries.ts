@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import type { Database } from '../database/connectDatabase.ts';
+import { runTransaction } from '../database/transactions.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { identities, type Identity } from './tables.ts';
 import type { VerifiedIdentity } from './verifyIdentity.ts';
@@ -22,7 +23,7 @@ export function upsertIdentityUser(
   { database, getNow }: Dependencies,
   { provider, subject, email, displayName }: VerifiedIdentity,
 ): Promise<string> {
-  return database.transaction(async transaction => {
+  return runTransaction(database, async transaction => {
     // Serializes concurrent first sign-ins, which have no row to lock yet.
     await transaction.execute(
       sql`select pg_advisory_xact_lock(hashtext(${provider}), hashtext(${subject}))`,

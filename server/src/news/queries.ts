@@ -1,11 +1,11 @@
-import { and, getTableColumns } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import { compact, keyBy, omit, uniq } from 'es-toolkit';
 import { findEntityReferences } from '../catalog/entityReferences.ts';
 import type { Audience } from '../catalog/resource.ts';
 import { isNewsItemVisible } from '../catalog/visibility.ts';
 import type { CatalogWrite } from '../catalog/writeCatalog.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { applySelection, type Selection } from '../database/selection.ts';
+import { applySelection, narrowSelection, type Selection } from '../database/selection.ts';
 import type { NewsItem, NewsItemInput, NewsSummary } from './schemas.ts';
 import { newsItems } from './tables.ts';
 
@@ -42,22 +42,17 @@ export function findVisibleNewsItems(
   database: Database,
   selection: Selection,
 ): Promise<NewsItem[]> {
-  return selectNewsItems(
-    database,
-    { ...selection, where: and(selection.where, isNewsItemVisible) },
-    'public',
-  );
+  return selectNewsItems(database, narrowSelection(selection, isNewsItemVisible), 'public');
 }
 
 export function findVisibleNewsSummaries(
   database: Database,
   selection: Selection,
 ): Promise<NewsSummary[]> {
-  const where = and(selection.where, isNewsItemVisible);
-  return applySelection(database.select(summaryColumns).from(newsItems).$dynamic(), {
-    ...selection,
-    where,
-  });
+  return applySelection(
+    database.select(summaryColumns).from(newsItems).$dynamic(),
+    narrowSelection(selection, isNewsItemVisible),
+  );
 }
 
 export async function saveNewsItem(

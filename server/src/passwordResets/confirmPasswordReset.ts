@@ -2,6 +2,7 @@ import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { findPasswordAccount } from '../accounts/queries.ts';
 import { hashSecret, verifySecret } from '../accounts/secretHashes.ts';
 import { users } from '../accounts/tables.ts';
+import { runTransaction } from '../database/transactions.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { createValidationError, type HttpError } from '../http/errors.ts';
 import { deleteUserSessions } from '../sessions/queries.ts';
@@ -54,7 +55,7 @@ export async function confirmPasswordReset(
   const { userId, codeHash } = reset;
   const passwordHash = await hashSecret(password);
 
-  await dependencies.database.transaction(async transaction => {
+  await runTransaction(dependencies.database, async transaction => {
     const { rowCount } = await transaction
       .delete(passwordResets)
       .where(and(eq(passwordResets.userId, userId), eq(passwordResets.codeHash, codeHash)));

@@ -1,9 +1,14 @@
 import { and, asc, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { groupBy, omit } from 'es-toolkit';
-import { isArtistVisible, isPerformanceVisible, isSetlistVisible } from '../catalog/visibility.ts';
+import {
+  isArtistVisible,
+  isPerformanceVisible,
+  isSetlistVisible,
+  isSlotArtistVisible,
+} from '../catalog/visibility.ts';
 import { isAnyOf } from '../database/conditions.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { applySelection, type Selection } from '../database/selection.ts';
+import { applySelection, narrowSelection, type Selection } from '../database/selection.ts';
 import type { LineupSlot, Performance } from './schemas.ts';
 import { lineupSlots, performances } from './tables.ts';
 
@@ -54,13 +59,11 @@ export async function findVisiblePerformances(
   database: Database,
   selection: Selection,
 ): Promise<Performance[]> {
-  const where = and(selection.where, isPerformanceVisible);
-  const rows = await applySelection(database.select(publicColumns).from(performances).$dynamic(), {
-    ...selection,
-    where,
-  });
-  const hasVisibleArtist = sql`exists (select from artists where artists.id = lineup_slots.artist_id and ${isArtistVisible})`;
-  return attachLineups(database, rows, hasVisibleArtist);
+  const rows = await applySelection(
+    database.select(publicColumns).from(performances).$dynamic(),
+    narrowSelection(selection, isPerformanceVisible),
+  );
+  return attachLineups(database, rows, isSlotArtistVisible);
 }
 
 /** Matches performances whose lineup has a visible artist that meets `artistCondition`. */

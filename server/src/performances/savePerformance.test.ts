@@ -10,6 +10,8 @@ import {
 } from '../../test/catalogFixtures.ts';
 import { useTestServer } from '../../test/testServer.ts';
 
+const SATURDAY_TIMES = { startAt: '2027-05-22T19:00:00Z', endAt: '2027-05-22T20:00:00Z' };
+
 const server = useTestServer();
 
 function updatePerformance(performance, changes) {
@@ -106,10 +108,7 @@ describe('a festival day', () => {
 
   test('passes a slot that moves to Saturday to that day, with its id', async () => {
     const friday = await createFriday();
-    await updateFirstSlot(friday, {
-      startAt: '2027-05-22T19:00:00Z',
-      endAt: '2027-05-22T20:00:00Z',
-    });
+    await updateFirstSlot(friday, SATURDAY_TIMES);
 
     const response = await server.guest
       .get('/performances')
@@ -130,6 +129,75 @@ describe('a festival day', () => {
     expect(response.body.fieldErrors).toEqual({
       'lineup.0.startAt': 'This set is outside the festival’s dates',
     });
+  });
+
+  test('refuses a slot that lasts more than 24 hours', async () => {
+    const response = await updateFirstSlot(await createFriday(), { endAt: '2028-05-21T19:40:00Z' });
+
+    expect(response.body.fieldErrors).toEqual({
+      'lineup.0.endAt': 'A set can last at most 24 hours',
+    });
+  });
+
+  test('becomes Saturday when it moves there with its slots', async () => {
+    const friday = await createFriday();
+
+    const response = await updatePerformance(friday, {
+      ...SATURDAY_TIMES,
+      lineup: [{ ...friday.lineup[0], ...SATURDAY_TIMES }],
+    });
+
+    expect(response.body).toMatchObject({
+      title: 'Low Sun: Saturday',
+      festivalDate: '2027-05-22',
+      lineup: [{ id: friday.lineup[0].id }],
+    });
+  });
+
+  test('stays on the day of its slots when only its start moves', async () => {
+    const friday = await createFriday();
+
+    const response = await updatePerformance(friday, { ...SATURDAY_TIMES, festivalDate: null });
+
+    expect(response.body).toMatchObject({ festivalDate: '2027-05-21', lineup: friday.lineup });
+  });
+
+  test('refuses a festivalDate that contradicts its start', async () => {
+    const friday = await createFestivalDay(server, await createFestival(server), []);
+
+    const response = await updatePerformance(friday, { festivalDate: '2027-05-23' });
+
+    expect(response.body.fieldErrors).toEqual({ startAt: 'This start is on another festival day' });
+  });
+
+  test('keeps its status when its slots override a new start', async () => {
+    const response = await updatePerformance(await createFriday(), {
+      startAt: '2027-05-21T12:00:00Z',
+    });
+
+    expect(response.body.status).toBe('scheduled');
+  });
+
+  test('is marked as changed when it moves to another day', async () => {
+    const friday = await createFriday();
+
+    const response = await updatePerformance(friday, {
+      ...SATURDAY_TIMES,
+      lineup: [{ ...friday.lineup[0], ...SATURDAY_TIMES }],
+    });
+
+    expect(response.body.status).toBe('changed');
+  });
+
+  test('does not publish a draft’s slot through a newly created day', async () => {
+    const friday = await createFriday();
+
+    await updatePerformance(friday, {
+      published: false,
+      lineup: [{ ...friday.lineup[0], ...SATURDAY_TIMES }],
+    }).expect(200);
+
+    expect((await server.guest.get('/performances')).body.items).toEqual([]);
   });
 
   test('refuses a second performance for the same day', async () => {

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, ne } from 'drizzle-orm';
 import { differenceBy } from 'es-toolkit';
 import { artists } from '../artists/tables.ts';
 import { assertReferencesExist } from '../catalog/assertReferencesExist.ts';
 import type { CatalogWrite } from '../catalog/writeCatalog.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { getFestivalDate, isWithinFestival } from '../festivals/festivalDays.ts';
-import { getZonedFestival, type ZonedFestival } from '../festivals/queries.ts';
+import { getZonedFestival } from '../festivals/queries.ts';
 import { saveFestivalSlots } from '../festivals/saveFestivalSlots.ts';
 import { festivals } from '../festivals/tables.ts';
-import { createValidationError } from '../http/errors.ts';
 import { venues } from '../venues/tables.ts';
 import { deleteLineupSlots, upsertLineupSlots } from './queries.ts';
+import { resolveFestivalDay } from './resolveFestivalDay.ts';
 import type { LineupSlot, Performance, PerformanceInput } from './schemas.ts';
 import { performances } from './tables.ts';
 import { validateTimes } from './validateTimes.ts';
@@ -28,8 +26,11 @@ export async function savePerformance(
   validateTimes(input, festival);
 
   const { lineup, ...fields } = input;
-  const festivalDate = festival && (await resolveFestivalDate(transaction, id, input, festival));
-  const row = { ...fields, id, updatedAt, festivalDate, status: resolveStatus(input, previous) };
+  const dayFields = festival
+    ? await resolveFestivalDay(transaction, input, festival, previous)
+    : { festivalDate: null };
+  const status = resolveStatus({ ...input, ...dayFields }, previous);
+  const row = { ...fields, ...dayFields, id, updatedAt, status };
   await transaction
     .insert(performances)
     .values(row)
@@ -41,7 +42,9 @@ export async function savePerformance(
     slot => slot.id,
   );
   if (festival) {
-    await saveFestivalSlots(write, festival, savedSlots, removedSlotIds);
+    // A day that is created for the slots of a draft is a draft too.
+    const published = festival.published && input.published;
+    await saveFestivalSlots(write, { ...festival, published }, savedSlots, removedSlotIds);
   } else {
     await deleteLineupSlots(transaction, removedSlotIds);
     await upsertLineupSlots(transaction, savedSlots);
@@ -62,38 +65,18 @@ async function assertPerformanceReferencesExist(
   await assertReferencesExist(database, artists, Object.fromEntries(artistFields));
 }
 
-/** Returns the festival day that the performance stands for; throws 422 if it is not free. */
-async function resolveFestivalDate(
-  database: Database,
-  id: string,
-  input: PerformanceInput,
-  festival: ZonedFestival,
-): Promise<string> {
-  const festivalDate = input.festivalDate ?? getFestivalDate(input.startAt, festival.timeZone);
-  if (!isWithinFestival(festivalDate, festival)) {
-    throw createValidationError({ startAt: 'This day is outside the festival’s dates' });
+/** The times of a festival day with slots follow those slots, so only its date counts. */
+function isRescheduled(input: PerformanceInput, previous: Performance): boolean {
+  if (input.festivalDate && previous.festivalDate && input.lineup.length > 0) {
+    return input.festivalDate !== previous.festivalDate;
   }
-  const sameDayCount = await database.$count(
-    performances,
-    and(
-      eq(performances.festivalId, festival.id),
-      eq(performances.festivalDate, festivalDate),
-      ne(performances.id, id),
-    ),
-  );
-  if (sameDayCount > 0) {
-    throw createValidationError({
-      startAt: 'The festival already has this day. Add the sets there.',
-    });
-  }
-  return festivalDate;
+  return input.startAt !== previous.startAt || input.endAt !== previous.endAt;
 }
 
 function resolveStatus(input: PerformanceInput, previous?: Performance): Performance['status'] {
   const status = input.status ?? previous?.status ?? 'scheduled';
-  const isRescheduled =
-    previous?.published && (previous.startAt !== input.startAt || previous.endAt !== input.endAt);
-  return isRescheduled && status !== 'cancelled' ? 'changed' : status;
+  const isChanged = previous?.published && isRescheduled(input, previous);
+  return isChanged && status !== 'cancelled' ? 'changed' : status;
 }
 
 /** A slot keeps its id, and so its picks, only while it belongs to the same artist. */

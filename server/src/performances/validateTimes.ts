@@ -1,9 +1,23 @@
-import { getFestivalDate, isWithinFestival } from '../festivals/festivalDays.ts';
+import {
+  getFestivalDate,
+  isFestivalSlotTooLong,
+  isWithinFestival,
+  MAX_FESTIVAL_SLOT_HOURS,
+} from '../festivals/festivalDays.ts';
 import type { ZonedFestival } from '../festivals/queries.ts';
 import { createValidationError, type FieldErrors } from '../http/errors.ts';
 import type { LineupSlotInput, PerformanceInput } from './schemas.ts';
 
 const END_BEFORE_START_MESSAGE = 'The end must be later than the start';
+
+function getFestivalSlotErrors(slot: LineupSlotInput, festival: ZonedFestival): FieldErrors {
+  if (!isWithinFestival(getFestivalDate(slot.startAt, festival.timeZone), festival)) {
+    return { startAt: 'This set is outside the festival’s dates' };
+  }
+  return isFestivalSlotTooLong(slot.startAt, slot.endAt)
+    ? { endAt: `A set can last at most ${MAX_FESTIVAL_SLOT_HOURS} hours` }
+    : {};
+}
 
 function getSlotErrors(
   slot: LineupSlotInput,
@@ -14,11 +28,7 @@ function getSlotErrors(
     return { endAt: END_BEFORE_START_MESSAGE };
   }
   if (festival) {
-    const isOnFestivalDay = isWithinFestival(
-      getFestivalDate(slot.startAt, festival.timeZone),
-      festival,
-    );
-    return isOnFestivalDay ? {} : { startAt: 'This set is outside the festival’s dates' };
+    return getFestivalSlotErrors(slot, festival);
   }
   if (slot.startAt < performance.startAt) {
     return { startAt: 'This set starts before the show does' };

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { isLineupSlotVisible } from '../catalog/visibility.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { applySelection, type Selection } from '../database/selection.ts';
+import { applySelection, narrowSelection, type Selection } from '../database/selection.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { HttpError } from '../http/errors.ts';
 import { lineupSlots, performances } from '../performances/tables.ts';
@@ -25,8 +25,10 @@ export function findVisiblePickRows(database: Database, selection: Selection): P
     .from(picks)
     .innerJoin(lineupSlots, eq(lineupSlots.id, picks.lineupSlotId))
     .innerJoin(performances, eq(performances.id, lineupSlots.performanceId));
-  const where = and(selection.where, isNotNull(performances.festivalId), isLineupSlotVisible);
-  return applySelection(query.$dynamic(), { ...selection, where });
+  return applySelection(
+    query.$dynamic(),
+    narrowSelection(selection, and(isNotNull(performances.festivalId), isLineupSlotVisible)),
+  );
 }
 
 /** Throws 422 unless the slot is a visible festival slot or already picked by `userId`. */

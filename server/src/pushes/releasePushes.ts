@@ -5,6 +5,7 @@ import { users } from '../accounts/tables.ts';
 import { findEntityReferences } from '../catalog/entityReferences.ts';
 import { isAnyOf } from '../database/conditions.ts';
 import type { Database } from '../database/connectDatabase.ts';
+import { runTransaction } from '../database/transactions.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { devices } from '../devices/tables.ts';
 import { notifications } from '../notifications/tables.ts';
@@ -103,7 +104,7 @@ async function releaseBatch(
 export async function releasePushes(dependencies: Dependencies): Promise<void> {
   let hasReleased: boolean;
   do {
-    hasReleased = await dependencies.database.transaction(transaction =>
+    hasReleased = await runTransaction(dependencies.database, transaction =>
       releaseBatch(dependencies, transaction),
     );
   } while (hasReleased);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readSnapshot } from '../database/transactions.ts';
 import { defineRoute, type Route } from '../http/defineRoute.ts';
 import { searchQuerySchema } from '../http/fieldSchemas.ts';
 import { searchResultsSchema } from './schemas.ts';
@@ -14,9 +15,6 @@ export const searchRoutes: Route[] = [
     query: z.object({ q: searchQuerySchema }),
     response: searchResultsSchema,
     handle: ({ query }, { database, getNow }) =>
-      database.transaction(transaction => searchCatalog(transaction, query.q, getNow()), {
-        isolationLevel: 'repeatable read',
-        accessMode: 'read only',
-      }),
+      readSnapshot(database, transaction => searchCatalog(transaction, query.q, getNow())),
   }),
 ];

@@ -12,9 +12,7 @@ export interface TextMatcher {
 export function createSubstringMatcher(query: string): TextMatcher {
   const normalizedQuery = sql`normalize_search_text(${query})`;
   return {
-    // A query of apostrophes alone normalizes to '', which every text contains.
-    getCondition: searchColumn =>
-      sql`(${normalizedQuery} <> '' and ${containsSearchText(searchColumn, query)})`,
+    getCondition: searchColumn => containsSearchText(searchColumn, query),
     getRank: searchColumn => sql`case
       when ${searchColumn} = ${normalizedQuery} then 0
       when starts_with(${searchColumn}, ${normalizedQuery}) then 1

@@ -5,7 +5,7 @@ import { assertReferencesExist } from '../catalog/assertReferencesExist.ts';
 import { isSetlistVisible } from '../catalog/visibility.ts';
 import type { CatalogWrite } from '../catalog/writeCatalog.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { applySelection, type Selection } from '../database/selection.ts';
+import { applySelection, narrowSelection, type Selection } from '../database/selection.ts';
 import { createValidationError } from '../http/errors.ts';
 import { performances } from '../performances/tables.ts';
 import type { Setlist, SetlistInput } from './schemas.ts';
@@ -16,7 +16,7 @@ export function findSetlists(database: Database, selection: Selection): Promise<
 }
 
 export function findVisibleSetlists(database: Database, selection: Selection): Promise<Setlist[]> {
-  return findSetlists(database, { ...selection, where: and(selection.where, isSetlistVisible) });
+  return findSetlists(database, narrowSelection(selection, isSetlistVisible));
 }
 
 export async function saveSetlist(

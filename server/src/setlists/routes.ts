@@ -15,7 +15,6 @@ export const setlistResource: CatalogResource<Setlist, SetlistInput> = {
   inputSchema: setlistInputSchema,
   finders: { public: findVisibleSetlists, editor: findSetlists },
   saveEntity: saveSetlist,
-  markOwnerChanged: (write, setlist) => write.markChanged('performance', [setlist.performanceId]),
 };
 
 export const setlistRoutes: Route[] = createPublicRoutes(setlistResource, {

@@ -4,7 +4,7 @@ import { findVisibleAlbums } from '../albums/queries.ts';
 import { albums } from '../albums/tables.ts';
 import { findVisibleArtistSummaries } from '../artists/queries.ts';
 import { artists } from '../artists/tables.ts';
-import { getCatalogVersion } from '../catalog/catalogVersion.ts';
+import { getCatalogVersion, type CatalogVersion } from '../catalog/catalogVersion.ts';
 import type { CatalogTable } from '../catalog/resource.ts';
 import type { EntityType } from '../catalog/schemas.ts';
 import { catalogChanges } from '../catalog/tables.ts';
@@ -26,6 +26,23 @@ const cursorSchema = z.tuple([z.string(), z.int().min(0), z.int().min(0)]);
 
 type ChangeRow = typeof catalogChanges.$inferSelect;
 
+interface SyncPosition {
+  isReset: boolean;
+  receivedVersion: number;
+  firstSyncVersion: number;
+}
+
+/** Sync starts over without a `cursor`, or with one from another epoch or a later version. */
+function getSyncPosition(catalog: CatalogVersion, cursor: string | undefined): SyncPosition {
+  if (cursor) {
+    const [epoch, receivedVersion, firstSyncVersion] = decodeCursor(cursorSchema, cursor);
+    if (epoch === catalog.epoch && receivedVersion <= catalog.version) {
+      return { isReset: false, receivedVersion, firstSyncVersion };
+    }
+  }
+  return { isReset: true, receivedVersion: 0, firstSyncVersion: catalog.version };
+}
+
 /** Reads the changes after `cursor`. `transaction` must be repeatable-read. */
 export async function readSyncPage(
   transaction: Database,
@@ -33,11 +50,7 @@ export async function readSyncPage(
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<SyncPage> {
   const catalog = await getCatalogVersion(transaction);
-  const position = cursor ? decodeCursor(cursorSchema, cursor) : null;
-  const isReset = position?.[0] !== catalog.epoch || position[1] > catalog.version;
-  const [, receivedVersion, firstSyncVersion] = isReset
-    ? ([catalog.epoch, 0, catalog.version] as const)
-    : position;
+  const { isReset, receivedVersion, firstSyncVersion } = getSyncPosition(catalog, cursor);
 
   const rows = await transaction
     .select()

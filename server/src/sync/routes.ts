@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readSnapshot } from '../database/transactions.ts';
 import { defineRoute, type Route } from '../http/defineRoute.ts';
 import { readSyncPage } from './readSyncPage.ts';
 import { syncPageSchema } from './schemas.ts';
@@ -19,12 +20,8 @@ export const syncRoutes: Route[] = [
     }),
     response: syncPageSchema,
     handle: ({ query }, { database, getNow }) =>
-      database.transaction(
-        transaction => readSyncPage(transaction, getSyncWindow(getNow()), query),
-        {
-          isolationLevel: 'repeatable read',
-          accessMode: 'read only',
-        },
+      readSnapshot(database, transaction =>
+        readSyncPage(transaction, getSyncWindow(getNow()), query),
       ),
   }),
 ];

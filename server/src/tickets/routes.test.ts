@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from 'date-fns';
-import { beforeEach, expect, test } from 'vitest';
+import { range } from 'es-toolkit';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createPerformance, setPublished, updateEntity } from '../../test/catalogFixtures.ts';
 import { fetchAllItems } from '../../test/requests.ts';
 import { TEST_START_TIME, useTestServer } from '../../test/testServer.ts';
+import { tickets } from './tables.ts';
 
 const TICKET_ID = randomUUID();
 const server = useTestServer();
@@ -164,4 +166,25 @@ test('does not delete the ticket of another member', async () => {
   await otherMember.delete(`/tickets/${TICKET_ID}`).expect(204);
 
   expect(await fetchTickets(member)).toEqual([ticket]);
+});
+
+describe('a member with 2,000 tickets', () => {
+  beforeEach(async () => {
+    const { body: ticket } = await putTicket(member).expect(200);
+    await server.database
+      .insert(tickets)
+      .values(range(1999).map(() => ({ ...ticket, id: randomUUID(), userId: member.userId })));
+  });
+
+  test('cannot add another', async () => {
+    const response = await putTicket(member, {}, randomUUID());
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'too_many_tickets' } });
+  });
+
+  test('can edit one', async () => {
+    const response = await putTicket(member, { seatText: 'Row D' });
+
+    expect(response.body.seatText).toBe('Row D');
+  });
 });

@@ -5,6 +5,9 @@ import { splitRecords, type TextRecord } from './splitRecords.ts';
 /** The header is among this many first records. */
 export const MAX_HEADER_POSITION = 200;
 
+/** Only this many first characters are parsed with every delimiter. */
+const MAX_HEADER_OFFSET = 100_000;
+
 const DELIMITERS = ['\t', ',', ';'];
 
 /** Normalized header names, in order of preference. */
@@ -77,8 +80,11 @@ export function parseHeader(record: TextRecord, delimiter: string): Header | und
 
 /** Returns the first header in `text`, which also settles the delimiter; throws 422 without one. */
 export function findHeader(text: string): Header {
+  const leadingText = text.slice(0, MAX_HEADER_OFFSET);
   const candidates = DELIMITERS.flatMap(delimiter =>
-    splitRecords(text, delimiter, MAX_HEADER_POSITION).map(record => readHeader(record, delimiter)),
+    splitRecords(leadingText, delimiter, MAX_HEADER_POSITION).map(record =>
+      readHeader(record, delimiter),
+    ),
   ).sort((first, second) => first.lineNumber - second.lineNumber);
   const header = candidates.find(candidate => parseHeader(candidate, candidate.delimiter));
   if (header) {

@@ -35,7 +35,7 @@ export function importTimetable(
   return writeCatalog(dependencies, async write => {
     const { transaction } = write;
     const festival = await getZonedFestival(transaction, festivalId);
-    const storedSlots = await findStoredSlots(transaction, festival);
+    const storedSlots = await findStoredSlots(transaction, festivalId);
     const normalizeName = await loadNameNormalizer(transaction, [
       ...festival.stages,
       ...rows.flatMap(({ cells }) => [cells.artist, cells.stage]),

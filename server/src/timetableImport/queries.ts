@@ -4,8 +4,6 @@ import { uniq } from 'es-toolkit';
 import { artists } from '../artists/tables.ts';
 import type { CatalogWrite } from '../catalog/writeCatalog.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { getFestivalDate } from '../festivals/festivalDays.ts';
-import type { ZonedFestival } from '../festivals/queries.ts';
 import { lineupSlots, performances } from '../performances/tables.ts';
 import { picks } from '../picks/tables.ts';
 import type { NameNormalizer } from './buildSets.ts';
@@ -32,12 +30,12 @@ export async function loadNameNormalizer(
   };
 }
 
-/** Returns the festival's slots that have a stage, drafts included. */
-export async function findStoredSlots(
-  database: Database,
-  festival: ZonedFestival,
-): Promise<StoredSlot[]> {
-  const slots = await database
+/**
+ * Returns the festival's slots that have a stage, drafts included. `festivalDate` is the stored
+ * one, so that a slot still matches its row after the venue's time zone is corrected.
+ */
+export function findStoredSlots(database: Database, festivalId: string): Promise<StoredSlot[]> {
+  return database
     .select({
       id: lineupSlots.id,
       artistId: artists.id,
@@ -45,6 +43,7 @@ export async function findStoredSlots(
       artistKey: artists.searchText,
       stage: sql<string>`${lineupSlots.stage}`,
       stageKey: sql<string>`normalize_search_text(${lineupSlots.stage})`,
+      festivalDate: sql<string>`${performances.festivalDate}`,
       startAt: lineupSlots.startAt,
       endAt: lineupSlots.endAt,
       order: lineupSlots.order,
@@ -53,12 +52,8 @@ export async function findStoredSlots(
     .from(lineupSlots)
     .innerJoin(performances, eq(performances.id, lineupSlots.performanceId))
     .innerJoin(artists, eq(artists.id, lineupSlots.artistId))
-    .where(and(eq(performances.festivalId, festival.id), isNotNull(lineupSlots.stage)))
+    .where(and(eq(performances.festivalId, festivalId), isNotNull(lineupSlots.stage)))
     .orderBy(lineupSlots.order, lineupSlots.id);
-  return slots.map(slot => ({
-    ...slot,
-    festivalDate: getFestivalDate(slot.startAt, festival.timeZone),
-  }));
 }
 
 /** Among artists that share a key, one of `preferredIds` comes first, then a published one. */

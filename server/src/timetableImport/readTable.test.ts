@@ -96,6 +96,7 @@ test('reads 10,000 rows', () => {
 
 test.each([
   ['no header', ROW, 'We can’t find a header row'],
+  ['a header after 100,000 characters', '\n'.repeat(100_000) + TEXT, 'We can’t find a header row'],
   ['no artist column', 'Stage,Day,Start', 'line 1 has no artist column'],
   ['no stage column', 'Low Sun\nArtist;Day;Start', 'line 2 has no stage column'],
   ['no start column', 'Artist,Stage,Day,End', 'no start column'],

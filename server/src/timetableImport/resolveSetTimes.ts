@@ -1,6 +1,11 @@
 import { differenceInMinutes } from 'date-fns';
 import { minutesInDay } from 'date-fns/constants';
-import { FESTIVAL_DAY_START_HOUR, getFestivalDate } from '../festivals/festivalDays.ts';
+import {
+  FESTIVAL_DAY_START_HOUR,
+  getFestivalDate,
+  isFestivalSlotTooLong,
+  MAX_FESTIVAL_SLOT_HOURS,
+} from '../festivals/festivalDays.ts';
 import { instantSchema } from '../http/fieldSchemas.ts';
 import { quoteValue, RowError } from './errors.ts';
 import { findInstants } from './findInstants.ts';
@@ -131,8 +136,10 @@ export function resolveSetTimes(cells: TimeCells, festival: ZonedFestivalDates):
   if (durationMinutes === 0) {
     throw new RowError(`${quoteTimes(cells)} starts and ends at the same time.`);
   }
-  if (durationMinutes > minutesInDay) {
-    throw new RowError(`${quoteTimes(cells)} lasts more than 24 hours. Check the dates.`);
+  if (isFestivalSlotTooLong(times.startAt, times.endAt)) {
+    throw new RowError(
+      `${quoteTimes(cells)} lasts more than ${MAX_FESTIVAL_SLOT_HOURS} hours. Check the dates.`,
+    );
   }
   return times;
 }

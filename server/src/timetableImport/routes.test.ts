@@ -1,5 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createArtist, createFestival, createVenue } from '../../test/catalogFixtures.ts';
+import {
+  createArtist,
+  createFestival,
+  createVenue,
+  updateEntity,
+} from '../../test/catalogFixtures.ts';
 import { useTestServer } from '../../test/testServer.ts';
 import { getCatalogVersion } from '../catalog/catalogVersion.ts';
 
@@ -195,4 +200,16 @@ test('refuses too many stages in the dry run', async () => {
   const lines = Array.from({ length: 300 }, (_, index) => `Gulls,Stage ${index},Friday,19:00`);
 
   expect((await importLines(lines, { isDryRun: true })).message).toContain('The limit is 300');
+});
+
+test('keeps the slot id when the text is imported again after a time zone correction', async () => {
+  const lines = ['Ida,The Tent,Sunday,23:00-23:40'];
+  await importLines(lines);
+  const [slot] = await fetchSlots();
+  const [venue] = await fetchItems('/venues');
+  await updateEntity(server, 'venues', venue, { timeZone: 'Asia/Seoul' }).expect(200);
+
+  await importLines(lines);
+
+  expect(await fetchSlots()).toMatchObject([{ id: slot.id, startAt: '2027-05-23T14:00:00.000Z' }]);
 });

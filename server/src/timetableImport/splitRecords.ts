@@ -18,7 +18,7 @@ function escapeStrayQuotes(text: string, delimiter: string): string {
   return text.replaceAll(
     new RegExp(`${quotedCell}|${plainCell}`, 'g'),
     (cell, quotedText: string | undefined) =>
-      quotedText ?? (cell.startsWith('"') ? Papa.unparse([[cell]]) : cell),
+      quotedText ?? (cell.startsWith('"') ? `"${cell.replaceAll('"', '""')}"` : cell),
   );
 }
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { isVenueVisible } from '../catalog/visibility.ts';
 import type { CatalogWrite } from '../catalog/writeCatalog.ts';
 import type { Database } from '../database/connectDatabase.ts';
-import { applySelection, type Selection } from '../database/selection.ts';
+import { applySelection, narrowSelection, type Selection } from '../database/selection.ts';
 import type { Venue, VenueInput } from './schemas.ts';
 import { venues } from './tables.ts';
 
@@ -15,7 +15,7 @@ export function findVenues(database: Database, selection: Selection): Promise<Ve
 }
 
 export function findVisibleVenues(database: Database, selection: Selection): Promise<Venue[]> {
-  return findVenues(database, { ...selection, where: and(selection.where, isVenueVisible) });
+  return findVenues(database, narrowSelection(selection, isVenueVisible));
 }
 
 export async function getVenueTimeZone(database: Database, venueId: string): Promise<string> {
