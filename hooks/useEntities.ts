@@ -48,8 +48,6 @@ export function getLoadable<Entity>(
   return { status: query.error && !query.isFetching ? 'error' : 'loading', retry };
 }
 
-export const toLoadable = getLoadable;
-
 /** `id` can come from a link, so an inherited key such as "constructor" must not match. */
 export function useStoredEntity<Entity>(
   selectEntitiesById: (state: RootState) => Record<string, Entity>,
