@@ -4,15 +4,7 @@ import { getInstantInMinutes } from './support/backend';
 import { editorFixtures } from './support/editorConsole';
 import { test as baseTest, expect } from './support/fixtures';
 
-const test = baseTest.extend({
-  ...editorFixtures,
-  openForm: ({ backend, phone }, provide) =>
-    provide((entityType, entity) =>
-      phone.launchApp(`editor/${entityType}/form${entity ? `?entityId=${entity.id}` : ''}`, {
-        account: backend.editor,
-      }),
-    ),
-});
+const test = baseTest.extend(editorFixtures);
 
 async function createShowWithSet(backend, title, fields = {}) {
   const artist = await backend.createArtist(`${title} act`);
@@ -35,7 +27,7 @@ test('moves a show with its sets, which keep their ids', async ({
   const startAt = addMinutes(show.startAt, 24 * 60).toISOString();
   await openForm('performance', show);
 
-  await editor.pickReading('Starts', startAt.slice(0, 10));
+  await editor.pickDateOrTime('Starts', startAt.slice(0, 10));
   await phone.getButton('Move 1 set').click();
   await editor.saveForm();
   await editor.answerSheet('Save and notify');
@@ -49,7 +41,7 @@ test('marks a set that a moved show left behind', async ({ backend, editor, open
   const show = await createShowWithSet(backend, 'Left Behind');
   await openForm('performance', show);
 
-  await editor.pickReading('Starts', addDays(show.startAt, 2).toISOString().slice(0, 10));
+  await editor.pickDateOrTime('Starts', addDays(show.startAt, 2).toISOString().slice(0, 10));
   await editor.saveForm();
 
   await expect(phone.getByText('This set starts before the show does')).toBeVisible();
@@ -91,7 +83,7 @@ test('stores the times of a new show in its venue’s zone', async ({
   await openForm('performance');
 
   await editor.fillInputs({ Title: 'Seoul Session' });
-  await editor.pickReading('Starts', '2031-05-10');
+  await editor.pickDateOrTime('Starts', '2031-05-10');
   await editor.pickEntity('Venue', 'Hongdae Hall');
   await editor.saveForm();
 
@@ -221,7 +213,7 @@ test('edits one of a festival day’s 1,300 sets', async ({
 
   await page.getByRole('searchbox', { name: 'Search 1300 sets' }).fill('act 1234');
   await phone.getByText('Vast Act 1234').click();
-  await editor.pickReading('Set starts', '23:05');
+  await editor.pickDateOrTime('Set starts', '23:05');
   await editor.saveForm();
   await editor.answerSheet('Save and notify');
   await expect(phone.getByText('Show saved')).toBeVisible();

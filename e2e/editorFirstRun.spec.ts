@@ -59,7 +59,7 @@ test('a new editor fills an empty guide, and a guest sees all of it', async ({
     await phone.getButton('New show').click();
     await editor.togglePublished();
     await editor.fillInputs({ Title: 'Harbor Night' });
-    await editor.pickReading('Starts', getLocalDate(addDays(Date.now(), 1)));
+    await editor.pickDateOrTime('Starts', getLocalDate(addDays(Date.now(), 1)));
     await editor.createInPicker('Venue', 'Club Meridian', {
       Address: '48 Canal Street',
       Latitude: '53.48, -2.24',
@@ -100,8 +100,8 @@ test('a new editor fills an empty guide, and a guest sees all of it', async ({
     await phone.getButton('New festival').click();
     await editor.fillInputs({ Name: 'Low Sun' });
     await editor.pickEntity('Venue', 'Club Meridian');
-    await editor.pickReading('First day', getLocalDate(FRIDAY));
-    await editor.pickReading('Last day', getLocalDate(addDays(FRIDAY, 2)));
+    await editor.pickDateOrTime('First day', getLocalDate(FRIDAY));
+    await editor.pickDateOrTime('Last day', getLocalDate(addDays(FRIDAY, 2)));
     await editor.saveForm();
     await editor.fillInputs({ Timetable: TIMETABLE_TEXT });
     await phone.getButton('Preview').click();

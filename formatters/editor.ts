@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { getLocalDate } from '../domain/dates';
 import type { EntityCounts, EntitySummary } from '../domain/editor/types';
-import { getTimeOfDay, getWallClock } from '../domain/editor/wallClock';
+import { getTimeOfDay, getWallClock, isTimeZoneSupported } from '../domain/editor/wallClock';
 import type { TimeRange } from '../domain/performances';
 import type { ApiSchemas, EntityType } from '../services/api/types';
 import { formatFullDate, formatTime, formatWeekday, formatWeekdayDayMonth } from './dates';
@@ -86,7 +86,10 @@ export function formatReferenceWarning(reference: EntitySummary): string | null 
 }
 
 export function formatTimeZoneNote(timeZone: string): string {
-  return `Times are in ${timeZone.replaceAll('_', ' ')}.`;
+  const zoneName = timeZone.replaceAll('_', ' ');
+  return isTimeZoneSupported(timeZone)
+    ? `Times are in ${zoneName}.`
+    : `Times are in this phone’s time zone, because it doesn’t know ${zoneName}.`;
 }
 
 /** `Ada Fern, Paper Harbor and 140 more` */

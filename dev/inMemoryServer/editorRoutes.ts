@@ -108,9 +108,14 @@ function createResourceRoutes(state: ApiState, resourceName: ResourceName): Rout
       return getPage(orderBy(entities, ['updatedAt'], ['desc']), query);
     },
     [`POST ${path}`]: ({ body }) => {
+      const { id = state.generateId() } = body as { id?: string };
+      const existingEntity = getEntities().find(entity => entity.id === id);
+      if (existingEntity) {
+        return applyInput(existingEntity, body);
+      }
       const defaults = {
         ...cloneDeep(DEFAULT_FIELDS[resourceName]),
-        id: state.generateId(),
+        id,
         published: false,
       };
       const entity = applyInput(defaults as CatalogEntity, body);

@@ -9,8 +9,8 @@ function getComparisonKey(title: string): string {
   return normalizeSearchText(title).replace(/^the /, '').replaceAll('&', 'and');
 }
 
-/** Fuse matches a pattern inside a longer text, so whole titles are alike only if both ways match. */
-function areTitlesAlike(firstKey: string, secondKey: string): boolean {
+/** Fuse matches a pattern inside a longer text, so whole titles must match in both directions. */
+function areTitlesSimilar(firstKey: string, secondKey: string): boolean {
   return (
     Fuse.match(firstKey, secondKey, MATCH_OPTIONS).isMatch &&
     Fuse.match(secondKey, firstKey, MATCH_OPTIONS).isMatch
@@ -24,6 +24,6 @@ export function findDuplicates<Candidate extends { title: string }>(
 ): Candidate[] {
   const key = getComparisonKey(title);
   return candidates
-    .filter(candidate => areTitlesAlike(key, getComparisonKey(candidate.title)))
+    .filter(candidate => areTitlesSimilar(key, getComparisonKey(candidate.title)))
     .slice(0, MAX_DUPLICATE_COUNT);
 }

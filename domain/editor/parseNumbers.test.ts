@@ -34,8 +34,8 @@ test.each([
   expect(parseCoordinates(text)).toEqual({ lat: 53.48, lng: -2.24 });
 });
 
-test('does not read a decimal comma as a pair', () => {
-  expect(parseCoordinates('53,48')).toBeNull();
+test.each(['53,48', '2,24° W'])('does not read the decimal comma of "%s" as a pair', text => {
+  expect(parseCoordinates(text)).toBeNull();
 });
 
 test.each([

@@ -30,7 +30,7 @@ export function parseLongitude(text: string): number | null {
 
 /** Reads a pair as map apps copy it, such as `53.48, -2.24`. `53,48` is one number, so not a pair. */
 export function parseCoordinates(text: string): { lat: number; lng: number } | null {
-  if (parseLatitude(text) !== null) {
+  if (parseLatitude(text) !== null || parseLongitude(text) !== null) {
     return null;
   }
   const pairText = text.replace(/[()]/g, '').trim();

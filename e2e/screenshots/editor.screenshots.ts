@@ -161,6 +161,11 @@ test('Show form', async ({ page, phone, editor, findEntity, openConsole, capture
   await captureScreen('editor-show-end');
   await phone.getButton('Delete show').click();
   await captureScreen('editor-delete-show');
+
+  await editor.answerSheet('Keep show');
+  await editor.togglePublished();
+  await editor.saveForm();
+  await captureScreen('editor-unpublish');
 });
 
 test('New venue in a picker', async ({ phone, editor, openConsole, captureScreen }) => {

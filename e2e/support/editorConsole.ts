@@ -35,10 +35,10 @@ function createEditorConsole(page, phone) {
     togglePublished: () => page.getByRole('switch', { name: 'Published', exact: true }).click(),
     saveForm: () => phone.getButton(/^Save /).click(),
 
-    /** Enters `reading`, a date or a time, in the first picker that the field `label` opens. */
-    async pickReading(label, reading) {
+    /** Enters `value`, a date or a time, in the first picker that the field `label` opens. */
+    async pickDateOrTime(label, value) {
       await getSelect(label).click();
-      await sheet.getByRole('textbox').fill(reading);
+      await sheet.getByRole('textbox').fill(value);
       await answerSheet('Done');
     },
 
@@ -72,4 +72,10 @@ function createEditorConsole(page, phone) {
 
 export const editorFixtures = {
   editor: ({ page, phone }, provide) => provide(createEditorConsole(page, phone)),
+  openForm: ({ backend, phone }, provide) =>
+    provide((entityType, entity) =>
+      phone.launchApp(`editor/${entityType}/form${entity ? `?entityId=${entity.id}` : ''}`, {
+        account: backend.editor,
+      }),
+    ),
 };

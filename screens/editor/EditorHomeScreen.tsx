@@ -12,7 +12,7 @@ import { RowsSkeleton } from '../../components/states/skeletons';
 import type { EntityCounts } from '../../domain/editor/types';
 import { ENTITY_NOUNS, formatEntityCounts } from '../../formatters/editor';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { toLoadable } from '../../hooks/useEntities';
+import { getLoadable } from '../../hooks/useEntities';
 import type { EntityType } from '../../services/api/types';
 import { editorApi } from '../../store/editor/editorApi';
 import { AppText } from '../../theme/AppText';
@@ -75,7 +75,7 @@ function EditorMenu({ counts }: { counts: EntityCounts[] }): ReactElement {
 
 function EditorHome(): ReactElement {
   const query = editorApi.useGetEditorOverviewQuery(undefined, { refetchOnMountOrArgChange: true });
-  const overview = toLoadable(query);
+  const overview = getLoadable(query);
   return (
     <Screen>
       <StackHeader title="Editor console" />

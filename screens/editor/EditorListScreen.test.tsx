@@ -42,7 +42,7 @@ test('leaves an album published when the question is cancelled', async () => {
   const phone = await renderAsEditor('editor/album');
 
   await pressControl('Published: Slow Ferry', 'switch');
-  await pressControl('Cancel');
+  await pressControl('Keep it published');
 
   expect(phone.server.catalog.albums[0].published).toBe(true);
 });

@@ -10,13 +10,7 @@ import type {
   TimetableImportResult,
 } from '../../domain/editor/types';
 import type { ApiRequest } from '../../services/api/createApiClient';
-import type {
-  ApiSchemas,
-  EntityReference,
-  EntityType,
-  Page,
-  ResponseOf,
-} from '../../services/api/types';
+import type { ApiSchemas, EntityReference, Page, ResponseOf } from '../../services/api/types';
 import type { PickedImage } from '../../services/imagePicker';
 import { cursorPagination } from '../api/baseQuery';
 import { RESOURCE_PATHS } from '../api/catalogApi';
@@ -102,15 +96,12 @@ export const editorApi = taggedApi.injectEndpoints({
       query: ({ pageParam }) => ({ url: '/editor/feedback', params: { cursor: pageParam } }),
     }),
 
-    saveEntity: build.mutation<
-      CatalogEntity,
-      { entityType: EntityType; id?: string; input: EntityInput }
-    >({
+    saveEntity: build.mutation<CatalogEntity, EntityKey & { isNew: boolean; input: EntityInput }>({
       ...writeOptions,
-      query: ({ entityType, id, input }) =>
-        id
-          ? { method: 'PUT', url: getEntityUrl({ entityType, id }), data: input }
-          : { method: 'POST', url: `/editor/${RESOURCE_PATHS[entityType]}`, data: input },
+      query: ({ entityType, id, isNew, input }) =>
+        isNew
+          ? { method: 'POST', url: `/editor/${RESOURCE_PATHS[entityType]}`, data: { ...input, id } }
+          : { method: 'PUT', url: getEntityUrl({ entityType, id }), data: input },
     }),
     setPublished: build.mutation<CatalogEntity, EntityKey & { published: boolean }>({
       ...writeOptions,

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch, type FieldValues } from 'react-hook-form';
 import { TextButton } from '../../../components/controls/buttons';
+import { WarningCard } from '../../../components/states/WarningCard';
 import { findDuplicates } from '../../../domain/editor/findDuplicates';
 import type { EntitySummary } from '../../../domain/editor/types';
 import { ENTITY_NOUNS } from '../../../formatters/editor';
@@ -11,7 +12,6 @@ import { editorApi } from '../../../store/editor/editorApi';
 import { AppText } from '../../../theme/AppText';
 import { Fill, Row } from '../../../theme/primitives';
 import { SummaryArtwork } from '../parts/SummaryArtwork';
-import { WarningCard } from '../parts/WarningCard';
 import type { TextDescriptor } from './fieldDescriptors';
 
 interface DuplicateWarningProps<Values extends FieldValues> {
@@ -47,11 +47,11 @@ export function DuplicateWarning<Values extends FieldValues>({
 
   return (
     <WarningCard
-      icon="content-duplicate"
-      message={`This ${ENTITY_NOUNS[duplicateType].singular} may already be in the guide`}
+      role="alert"
+      title={`This ${ENTITY_NOUNS[duplicateType].singular} may already be in the guide`}
     >
       {duplicates.map(duplicate => (
-        <Row key={duplicate.id} $gap={8}>
+        <Row key={duplicate.id} $gap={8} style={{ alignSelf: 'stretch' }}>
           <SummaryArtwork summary={duplicate} width={28} />
           <Fill>
             <AppText variant="caption" numberOfLines={2}>

@@ -172,3 +172,14 @@ test.each([
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });
+
+test('restores the tracks that a paste replaced on Undo', async () => {
+  const phone = await renderAlbumForm();
+  await pressControl('Paste tracks');
+  await enterText('One track a line', 'Low Water');
+  await pressControl('Replace the current 2 tracks');
+
+  await pressControl('Undo');
+
+  expect((await saveAlbum(phone)).tracks).toEqual(album.tracks);
+});

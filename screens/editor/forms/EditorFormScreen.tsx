@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { UnloadedScreen } from '../../../components/states/UnloadedScreen';
 import type { EntityDetail, EntityKey } from '../../../domain/editor/types';
 import { ENTITY_NOUNS } from '../../../formatters/editor';
-import { toLoadable } from '../../../hooks/useEntities';
+import { getLoadable } from '../../../hooks/useEntities';
 import { useServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import type { EntityType } from '../../../services/api/types';
@@ -33,7 +33,7 @@ function BlankForm({
 }
 
 function BlankFormLoader({ entityType }: { entityType: EntityType }): ReactElement {
-  const overview = toLoadable(editorApi.useGetEditorOverviewQuery(undefined));
+  const overview = getLoadable(editorApi.useGetEditorOverviewQuery(undefined));
   return overview.status === 'ready' ? (
     <BlankForm entityType={entityType} defaultTimeZone={overview.entity.defaultTimeZone} />
   ) : (

@@ -1,20 +1,21 @@
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { FilledButton, TextButton } from '../../../components/controls/buttons';
+import { FilledButton } from '../../../components/controls/buttons';
 import { IconButton } from '../../../components/controls/IconButton';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { StackHeader } from '../../../components/layout/headers';
 import { KeyboardScreen } from '../../../components/layout/KeyboardScreen';
 import { DiscardEditsGuard } from '../../../components/sheets/DiscardEditsGuard';
+import { WarningCard } from '../../../components/states/WarningCard';
 import type { EntitySummary } from '../../../domain/editor/types';
 import { ENTITY_NOUNS, formatHiddenReason } from '../../../formatters/editor';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { EntityType } from '../../../services/api/types';
 import { WrappingRow } from '../../../theme/primitives';
 import { DraftOfferSheet } from '../parts/DraftOfferSheet';
+import { UnpublishSheet } from '../parts/UnpublishSheet';
 import { useExit } from '../parts/useExit';
-import { WarningCard } from '../parts/WarningCard';
 import { DeleteButton } from './DeleteButton';
 import { ToggleField } from './fields/simpleFields';
 import { useIsUploadingImage } from './fields/useImageUpload';
@@ -41,15 +42,18 @@ export function EntityForm<Values extends BaseValues>({
   const navigation = useAppNavigation();
   const isUploadingImage = useIsUploadingImage();
   const { isExiting, exitScreen } = useExit();
-  const { form, submitForm, notificationPrompt, conflictPrompt, draftOffer } = useEntityForm({
-    definition,
-    entityId: summary?.id,
-    loadedValues,
-    onSaved: entityId =>
-      exitScreen(
-        !summary && getActionAfterCreate ? getActionAfterCreate(entityId) : CommonActions.goBack(),
-      ),
-  });
+  const { form, submitForm, unpublishPrompt, notificationPrompt, conflictPrompt, draftOffer } =
+    useEntityForm({
+      definition,
+      summary,
+      loadedValues,
+      onSaved: entityId =>
+        exitScreen(
+          !summary && getActionAfterCreate
+            ? getActionAfterCreate(entityId)
+            : CommonActions.goBack(),
+        ),
+    });
   const { isDirty, isSubmitting } = form.formState;
 
   return (
@@ -72,17 +76,18 @@ export function EntityForm<Values extends BaseValues>({
         <FormBody
           items={items}
           editedSummary={summary}
+          isDisabled={isSubmitting}
           header={
             summary &&
             hiddenReason !== null && (
-              <WarningCard icon="eye-off-outline" message={hiddenReason}>
-                <TextButton
-                  label="Review drafts"
-                  color="textPrimary"
-                  style={{ alignSelf: 'flex-start' }}
-                  onPress={() => void draftOffer.offerDrafts(summary)}
-                />
-              </WarningCard>
+              <WarningCard
+                icon="eye-off-outline"
+                title={hiddenReason}
+                action={{
+                  label: 'Review drafts',
+                  onPress: () => void draftOffer.offerDrafts(summary),
+                }}
+              />
             )
           }
           footer={Footer && <Footer entityId={summary?.id} onSubmit={submitForm} />}
@@ -93,10 +98,11 @@ export function EntityForm<Values extends BaseValues>({
             <FilledButton
               label={isUploadingImage ? 'Uploading' : `Save ${noun}`}
               isBusy={isSubmitting || isExiting || isUploadingImage}
-              onPress={submitForm}
+              onPress={() => submitForm()}
             />
           </WrappingRow>
         </BottomBar>
+        <UnpublishSheet prompt={unpublishPrompt} />
         <NotificationReviewSheet prompt={notificationPrompt} />
         <ConflictSheet prompt={conflictPrompt} />
         <DraftOfferSheet prompt={draftOffer.prompt} />

@@ -15,6 +15,8 @@ const MIN_FIELD_WIDTH = 150;
 interface FormBodyProps<Values extends FieldValues> {
   items: FormItem<Values>[];
   editedSummary: EntitySummary | undefined;
+  /** Blocks touches: the screen closes after a save, which would lose an edit made during it. */
+  isDisabled: boolean;
   header: ReactNode;
   footer: ReactNode;
 }
@@ -38,6 +40,7 @@ function FieldCell<Values extends FieldValues>({
 export function FormBody<Values extends FieldValues>({
   items,
   editedSummary,
+  isDisabled,
   header,
   footer,
 }: FormBodyProps<Values>): ReactElement {
@@ -93,6 +96,7 @@ export function FormBody<Values extends FieldValues>({
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
+      style={isDisabled && styles.disabled}
       contentContainerStyle={styles.content}
     >
       {header}
@@ -103,6 +107,7 @@ export function FormBody<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
+  disabled: { pointerEvents: 'none' },
   content: { gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 32 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 16 },
   cell: { flexGrow: 1, flexShrink: 1 },

@@ -9,6 +9,7 @@ import type {
 import type { TextInputProps } from 'react-native';
 import type { Option } from '../../../components/controls/choices';
 import type { EntitySummary, PasteResult, SimilarQuery } from '../../../domain/editor/types';
+import type { WallClock } from '../../../domain/editor/wallClock';
 import type { TimeRange } from '../../../domain/performances';
 import type { EntityType } from '../../../services/api/types';
 
@@ -56,7 +57,9 @@ export interface DateTimeDescriptor<Values extends FieldValues> extends BaseDesc
 > {
   kind: 'dateTime';
   getTimeZone: (values: Values) => string;
-  initialMode?: 'date' | 'time';
+  /** A change of time alone stays in the 24 hours from this start, and so can cross midnight. */
+  getDayStart?: (values: Values) => WallClock;
+  initialMode?: keyof WallClock;
   isOptional?: boolean;
 }
 

@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import type { EntitySummary } from '../../../domain/editor/types';
 import { parseWebUrl } from '../../../domain/editor/webLinks';
+import { limitLength } from '../../../domain/limitLength';
 
 const WEB_URL_MESSAGE = 'Enter a web address, like https://example.com';
 
-interface TextLimits {
-  minLength?: number;
-  maxLength: number;
-}
+type TextLimits = Parameters<typeof limitLength>[1];
 
 export const baseFieldSchemas = { published: z.boolean(), updatedAt: z.string().optional() };
 
@@ -20,12 +18,8 @@ export function createRequiredReferenceSchema(
   return referenceSchema.nullable().pipe(z.string(message));
 }
 
-export function createTextSchema({ minLength = 0, maxLength }: TextLimits): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(minLength, 'Fill in this field')
-    .max(maxLength, `Use at most ${maxLength} characters`);
+export function createTextSchema(limits: TextLimits): z.ZodString {
+  return limitLength(z.string().trim(), limits, 'Fill in this field');
 }
 
 export function createWebUrlSchema(limits: TextLimits): z.ZodType<string, string> {

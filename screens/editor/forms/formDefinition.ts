@@ -17,10 +17,15 @@ export const PUBLISHED_FIELD: ToggleDescriptor<BaseValues> = {
   label: 'Published',
 };
 
+export interface SubmitOptions {
+  /** Called if the editor declines the confirmation that precedes the save. */
+  onDecline?: () => void;
+}
+
 export interface FormFooterProps {
   /** Undefined until the entity is saved. */
   entityId: string | undefined;
-  onSubmit: () => void;
+  onSubmit: (options: SubmitOptions) => void;
 }
 
 /** Everything that differs between the forms of two entity types. */
@@ -33,6 +38,8 @@ export interface FormDefinition<Type extends EntityType, Values extends BaseValu
   loadValues: (entity: EntitiesByType[Type], getReference: (id: string) => EntitySummary) => Values;
   /** Without it, the entity cannot be duplicated. */
   duplicateValues?: (values: Values) => Values;
+  /** Merges lists by row after a stale save. Without it, an edited list replaces the latest one. */
+  mergeRows?: (baseValues: Values, editedValues: Values, latestValues: Values) => Partial<Values>;
   /** Whether saving `values` over `savedValues` notifies members. */
   isNotifyingChange?: (savedValues: Values, values: Values, now: string) => boolean;
   /** Where a first save leads, if not back. */

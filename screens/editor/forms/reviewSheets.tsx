@@ -36,7 +36,7 @@ export function ConflictSheet({ prompt }: { prompt: ConflictPrompt }): ReactElem
       <ChangeReview changes={changes} />
       <AppText variant="caption" color="textSecondary">
         {changes.length > 0
-          ? 'If you edited one of these fields too, combining keeps your version of it.'
+          ? 'If you both edited the same field, list or set, combining keeps your version of it.'
           : 'It was saved again with the same values.'}
       </AppText>
     </PromptSheet>

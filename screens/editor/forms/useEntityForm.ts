@@ -2,18 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { upperFirst } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { showErrorToast, showToast } from '../../../components/states/toasts';
-import type { EntityInput } from '../../../domain/editor/types';
+import type { EntityInput, EntitySummary } from '../../../domain/editor/types';
 import { ENTITY_NOUNS } from '../../../formatters/editor';
 import { useServices } from '../../../hooks/useServices';
 import type { EntityType } from '../../../services/api/types';
 import { editorApi } from '../../../store/editor/editorApi';
 import { getQueryFailure } from '../../../store/editor/getQueryFailure';
 import { useDraftOffer, type DraftOffer } from '../parts/useDraftOffer';
-import { usePrompt } from '../parts/usePrompt';
+import { usePrompt, type Prompt } from '../parts/usePrompt';
 import { describeChanges } from './describeChanges';
 import { listFields } from './fieldDescriptors';
-import type { BaseValues, FormDefinition } from './formDefinition';
+import type { BaseValues, FormDefinition, SubmitOptions } from './formDefinition';
 import { reportSaveFailure } from './formErrors';
 import { loadDetailValues, mergeValues } from './formValues';
 import type { ConflictPrompt, NotificationPrompt } from './reviewSheets';
@@ -21,7 +22,7 @@ import type { ConflictPrompt, NotificationPrompt } from './reviewSheets';
 interface EntityFormOptions<Values extends BaseValues> {
   definition: FormDefinition<EntityType, Values>;
   /** Undefined for a new entity. */
-  entityId: string | undefined;
+  summary: EntitySummary | undefined;
   /** The form follows changes to them while it has no edits. */
   loadedValues: Values;
   onSaved: (entityId: string) => void;
@@ -29,7 +30,8 @@ interface EntityFormOptions<Values extends BaseValues> {
 
 interface EntityFormState<Values extends BaseValues> {
   form: UseFormReturn<Values, unknown, EntityInput>;
-  submitForm: () => void;
+  submitForm: (options?: SubmitOptions) => void;
+  unpublishPrompt: Prompt<EntitySummary>;
   notificationPrompt: NotificationPrompt;
   conflictPrompt: ConflictPrompt;
   draftOffer: DraftOffer;
@@ -37,14 +39,17 @@ interface EntityFormState<Values extends BaseValues> {
 
 export function useEntityForm<Values extends BaseValues>({
   definition,
-  entityId,
+  summary,
   loadedValues,
   onSaved,
 }: EntityFormOptions<Values>): EntityFormState<Values> {
-  const { entityType, items, schema, isNotifyingChange } = definition;
-  const { clock } = useServices();
+  const { entityType, items, schema, mergeRows, isNotifyingChange } = definition;
+  const { clock, generateId } = useServices();
+  // A retry after a lost response repeats this id, so the server creates no second entity.
+  const [entityId] = useState(() => summary?.id ?? generateId());
   const [saveEntity] = editorApi.useSaveEntityMutation();
   const [fetchDetail] = editorApi.useLazyGetEntityDetailQuery();
+  const unpublishPrompt = usePrompt<EntitySummary>();
   const notificationPrompt: NotificationPrompt = usePrompt();
   const conflictPrompt: ConflictPrompt = usePrompt();
   const draftOffer = useDraftOffer();
@@ -62,6 +67,17 @@ export function useEntityForm<Values extends BaseValues>({
     }
   }, [form, isDirty, loadedValues]);
 
+  async function confirmUnpublishing(): Promise<boolean> {
+    if (!summary || !baseValuesRef.current.published || form.getValues().published) {
+      return true;
+    }
+    if ((await unpublishPrompt.requestAnswer(summary)) === 'confirm') {
+      return true;
+    }
+    form.setValues(values => ({ ...values, published: true }), { shouldDirty: true });
+    return false;
+  }
+
   async function confirmNotification(): Promise<boolean> {
     const now = new Date(clock.getNow()).toISOString();
     if (!isNotifyingChange?.(baseValuesRef.current, form.getValues(), now)) {
@@ -71,8 +87,8 @@ export function useEntityForm<Values extends BaseValues>({
     return (await notificationPrompt.requestAnswer(changes)) === 'confirm';
   }
 
-  async function resolveConflict(id: string): Promise<void> {
-    const { data: detail, error } = await fetchDetail({ entityType, id });
+  async function resolveConflict(): Promise<void> {
+    const { data: detail, error } = await fetchDetail({ entityType, id: entityId });
     if (error || !detail) {
       showErrorToast('Not saved. This changed while you were editing. Save again to see how.');
       return;
@@ -85,7 +101,11 @@ export function useEntityForm<Values extends BaseValues>({
     if (answer === 'cancel') {
       return;
     }
-    const mergedValues = mergeValues(baseValues, form.getValues(), latestValues);
+    const editedValues = form.getValues();
+    const mergedValues = {
+      ...mergeValues(baseValues, editedValues, latestValues),
+      ...mergeRows?.(baseValues, editedValues, latestValues),
+    };
     baseValuesRef.current = latestValues;
     form.reset(latestValues);
     if (answer === 'merge') {
@@ -95,12 +115,14 @@ export function useEntityForm<Values extends BaseValues>({
   }
 
   async function saveInput(input: EntityInput): Promise<void> {
-    if (!(await confirmNotification())) {
-      return;
-    }
-    const { data: entity, error } = await saveEntity({ entityType, id: entityId, input });
-    if (entityId && error?.code === 'stale_update') {
-      await resolveConflict(entityId);
+    const { data: entity, error } = await saveEntity({
+      entityType,
+      id: entityId,
+      isNew: !summary,
+      input,
+    });
+    if (error?.code === 'stale_update') {
+      await resolveConflict();
     } else if (error) {
       reportSaveFailure(getQueryFailure(error), listFields(items), form.setError);
     } else {
@@ -113,11 +135,19 @@ export function useEntityForm<Values extends BaseValues>({
     }
   }
 
-  function submitForm(): void {
-    void form.handleSubmit(saveInput, () =>
+  function submitForm({ onDecline }: SubmitOptions = {}): void {
+    async function confirmAndSave(input: EntityInput): Promise<void> {
+      Keyboard.dismiss();
+      if ((await confirmUnpublishing()) && (await confirmNotification())) {
+        await saveInput(input);
+      } else {
+        onDecline?.();
+      }
+    }
+    void form.handleSubmit(confirmAndSave, () =>
       showErrorToast('Not saved. Check the marked fields.'),
     )();
   }
 
-  return { form, submitForm, notificationPrompt, conflictPrompt, draftOffer };
+  return { form, submitForm, unpublishPrompt, notificationPrompt, conflictPrompt, draftOffer };
 }

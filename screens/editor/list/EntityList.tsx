@@ -6,7 +6,6 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { StackHeader } from '../../../components/layout/headers';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { SyncRefreshControl } from '../../../components/lists/SyncRefreshControl';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { MessageState } from '../../../components/states/MessageState';
 import type { SummaryQuery } from '../../../domain/editor/types';
 import { ENTITY_NOUNS } from '../../../formatters/editor';
@@ -19,6 +18,7 @@ import { Screen } from '../../../theme/primitives';
 import { DraftOfferSheet } from '../parts/DraftOfferSheet';
 import { ENTITY_ICONS } from '../parts/entityIcons';
 import { PagedList } from '../parts/PagedList';
+import { UnpublishSheet } from '../parts/UnpublishSheet';
 import { EntityListRow } from './EntityListRow';
 import { usePublishToggle } from './usePublishToggle';
 
@@ -27,15 +27,6 @@ const VISIBILITY_OPTIONS: Option<SummaryQuery['visibility']>[] = [
   { value: 'draft', label: 'Drafts' },
   { value: 'hidden', label: 'Hidden' },
 ];
-
-const UNPUBLISH_WARNINGS: Partial<Record<EntityType, string>> = {
-  artist: 'Fans will no longer see this artist, or their albums, sets and setlists.',
-  venue: 'Fans will no longer see this venue, or its shows and festivals.',
-  performance:
-    'Fans will no longer see this show, and their reminders pause. If it’s off, cancel it instead, so that they’re told.',
-  festival:
-    'Fans will no longer see this festival or its days, and their picks and reminders pause.',
-};
 
 export function EntityList({ entityType }: { entityType: EntityType }): ReactElement {
   const navigation = useAppNavigation();
@@ -106,13 +97,7 @@ export function EntityList({ entityType }: { entityType: EntityType }): ReactEle
           )
         }
       />
-      <ConfirmSheet
-        {...unpublishPrompt.sheetProps}
-        title={`Unpublish “${unpublishPrompt.content?.title ?? ''}”?`}
-        message={UNPUBLISH_WARNINGS[entityType] ?? `Fans will no longer see this ${singular}.`}
-        confirmLabel="Unpublish"
-        onConfirm={() => unpublishPrompt.submitAnswer('confirm')}
-      />
+      <UnpublishSheet prompt={unpublishPrompt} />
       <DraftOfferSheet prompt={draftPrompt} />
     </Screen>
   );

@@ -19,13 +19,19 @@ interface Question<Content, Answer> {
 
 export function usePrompt<Content, Answer = 'confirm'>(): Prompt<Content, Answer> {
   const [question, setQuestion] = useState<Question<Content, Answer | 'cancel'>>();
-  const submitAnswer = (answer: Answer | 'cancel'): void =>
-    setQuestion(question && { answer, ...question });
+  const isOpen = question !== undefined && question.answer === undefined;
+
+  function submitAnswer(answer: Answer | 'cancel'): void {
+    // A press during the closing animation must not replace the answer.
+    if (isOpen) {
+      setQuestion({ ...question, answer });
+    }
+  }
 
   return {
     content: question?.content,
     sheetProps: {
-      isVisible: question !== undefined && question.answer === undefined,
+      isVisible: isOpen,
       onClose: () => submitAnswer('cancel'),
       onHidden: () => question?.resolve(question.answer ?? 'cancel'),
     },

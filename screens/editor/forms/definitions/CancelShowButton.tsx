@@ -19,7 +19,7 @@ export function CancelShowButton({ entityId, onSubmit }: FormFooterProps): React
       color="error"
       onPress={() => {
         applyEdits({ status: 'cancelled' });
-        onSubmit();
+        onSubmit({ onDecline: () => applyEdits({ status }) });
       }}
     />
   );

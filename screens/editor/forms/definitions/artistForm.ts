@@ -33,7 +33,7 @@ const nameField: TextDescriptor<ArtistValues> = {
 const genreField: TextDescriptor<ArtistValues> = { kind: 'text', name: 'genre', label: 'Genre' };
 
 /** What a picker asks for to create an artist in place. */
-export const ESSENTIAL_ARTIST_FIELDS = [nameField, genreField];
+export const INLINE_ARTIST_FIELDS = [nameField, genreField];
 
 export const artistForm: FormDefinition<'artist', ArtistValues> = {
   entityType: 'artist',

@@ -1,6 +1,11 @@
 import { TEST_NOW } from '../../../../test/builders';
 import { describeChanges } from '../describeChanges';
-import { isNotifyingChange, moveSlot, swapWithPreviousSlot } from './performanceEdits';
+import {
+  isNotifyingChange,
+  mergeLineups,
+  moveSlot,
+  swapWithPreviousSlot,
+} from './performanceEdits';
 import { performanceForm } from './performanceForm';
 
 function buildSlotValues(title, startHour) {
@@ -57,4 +62,35 @@ test('notifies nobody of a change to a draft', () => {
 
 test('notifies nobody of a change to a show that has ended', () => {
   expect(isNotifyingChange(show, { ...show, lineup: [] }, show.endAt)).toBe(false);
+});
+
+test('merges changes to different slots', () => {
+  const editedShow = { ...show, lineup: [buildSlotValues('Ada Fern', 19), show.lineup[1]] };
+  const latestShow = { ...show, lineup: [show.lineup[0], buildSlotValues('Paper Harbor', 22)] };
+
+  expect(mergeLineups(show, editedShow, latestShow).lineup).toEqual([
+    editedShow.lineup[0],
+    latestShow.lineup[1],
+  ]);
+});
+
+test('merges the slots that each version added', () => {
+  const unsavedSlots = [18, 19].map(hour => ({
+    ...buildSlotValues('Tin Lantern', hour),
+    slotId: undefined,
+  }));
+  const editedShow = { ...show, lineup: [...show.lineup, ...unsavedSlots] };
+  const latestShow = { ...show, lineup: [...show.lineup, buildSlotValues('Cold Porch', 22)] };
+
+  expect(mergeLineups(show, editedShow, latestShow).lineup).toEqual([
+    ...latestShow.lineup,
+    ...unsavedSlots,
+  ]);
+});
+
+test('omits a slot that either version removed', () => {
+  const editedShow = { ...show, lineup: [show.lineup[0]] };
+  const latestShow = { ...show, lineup: [show.lineup[1]] };
+
+  expect(mergeLineups(show, editedShow, latestShow).lineup).toEqual([]);
 });

@@ -1,10 +1,12 @@
-import { isEqual } from 'es-toolkit';
+import { differenceBy, isEqual } from 'es-toolkit';
 import { mapTimes, shiftTimes } from '../../../../domain/editor/showTimes';
 import type { EntitySummary } from '../../../../domain/editor/types';
 import { getInstant, getWallClock } from '../../../../domain/editor/wallClock';
+import { isSameValue } from '../formValues';
 import type { PerformanceValues } from './performanceSchema';
 
 type Edits = Partial<PerformanceValues>;
+type SlotValues = PerformanceValues['lineup'][number];
 
 /** The show keeps its length. Its slots stay until the editor accepts `MoveSetsOffer`. */
 export function moveShow(startAt: string, values: PerformanceValues): Edits {
@@ -34,17 +36,26 @@ export function moveSlot(startAt: string, { lineup }: PerformanceValues, slotInd
 
 /** Fans see a lineup in time order, so two acts change order by exchanging their times and stages. */
 export function swapWithPreviousSlot({ lineup }: PerformanceValues, slotIndex: number): Edits {
-  const actsByIndex = { [slotIndex - 1]: lineup[slotIndex], [slotIndex]: lineup[slotIndex - 1] };
+  const previousSlot = lineup[slotIndex - 1];
+  const slot = lineup[slotIndex];
+  if (!previousSlot || !slot) {
+    return {};
+  }
   return {
-    lineup: lineup.map((slot, index) => {
-      const { slotId, artist } = actsByIndex[index] ?? slot;
-      return { ...slot, slotId, artist };
-    }),
+    lineup: [
+      ...lineup.slice(0, slotIndex - 1),
+      { ...previousSlot, slotId: slot.slotId, artist: slot.artist },
+      { ...slot, slotId: previousSlot.slotId, artist: previousSlot.artist },
+      ...lineup.slice(slotIndex + 1),
+    ],
   };
 }
 
-/** Every time keeps its clock reading, now in the zone of `venue`. */
-export function adoptVenueTimeZone(venue: EntitySummary | null, values: PerformanceValues): Edits {
+/** Every instant keeps its wall-clock time, now in the zone of `venue`. */
+export function convertToVenueTimeZone(
+  venue: EntitySummary | null,
+  values: PerformanceValues,
+): Edits {
   const timeZone = venue?.timeZone;
   if (!timeZone || timeZone === values.timeZone) {
     return {};
@@ -68,6 +79,31 @@ export function duplicateShow(values: PerformanceValues): PerformanceValues {
     updatedAt: undefined,
     status: 'scheduled',
     lineup: values.lineup.map(slot => ({ ...slot, slotId: undefined })),
+  };
+}
+
+function getSlotId(slot: SlotValues): string | undefined {
+  return slot.slotId;
+}
+
+/** Applies the slots that `editedValues` added, changed or removed to the lineup of `latestValues`. */
+export function mergeLineups(
+  baseValues: PerformanceValues,
+  editedValues: PerformanceValues,
+  latestValues: PerformanceValues,
+): Edits {
+  const baseSlotsById = new Map(baseValues.lineup.map(slot => [slot.slotId, slot]));
+  const editedSlots = editedValues.lineup.filter(
+    slot => !isSameValue(slot, baseSlotsById.get(slot.slotId)),
+  );
+  const editedSlotsById = new Map(editedSlots.map(slot => [slot.slotId, slot]));
+  const removedSlots = differenceBy(baseValues.lineup, editedValues.lineup, getSlotId);
+  const retainedSlots = differenceBy(latestValues.lineup, removedSlots, getSlotId);
+  return {
+    lineup: [
+      ...retainedSlots.map(slot => editedSlotsById.get(slot.slotId) ?? slot),
+      ...differenceBy(editedSlots, retainedSlots, getSlotId),
+    ],
   };
 }
 

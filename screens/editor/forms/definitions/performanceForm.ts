@@ -1,7 +1,8 @@
 import { createOptions } from '../../../../components/controls/choices';
 import { getLocalDate } from '../../../../domain/dates';
 import { getDefaultShowTimes, getDefaultSlotTimes } from '../../../../domain/editor/showTimes';
-import { getInstant } from '../../../../domain/editor/wallClock';
+import { getInstant, getWallClock } from '../../../../domain/editor/wallClock';
+import { getFestivalDate } from '../../../../domain/festivalDays';
 import { PERFORMANCE_TYPE_LABELS } from '../../../../formatters/performances';
 import { INPUT_LIMITS } from '../../../../services/api/inputLimits.generated';
 import type { Performance } from '../../../../services/api/types';
@@ -13,6 +14,8 @@ import { performanceSchema, type PerformanceValues } from './performanceSchema';
 import { MoveSetsOffer, TimesNote } from './performanceNotes';
 
 const DEFAULT_START_TIME = '20:00';
+/** An earlier set belongs to the night before. */
+const DAY_START_TIME = '06:00';
 
 const STATUS_OPTIONS = createOptions<Performance['status']>({
   scheduled: 'Scheduled',
@@ -22,6 +25,10 @@ const STATUS_OPTIONS = createOptions<Performance['status']>({
 
 function getTimeZone(values: PerformanceValues): string {
   return values.timeZone;
+}
+
+function getSlotStart({ lineup, startAt }: PerformanceValues, slotIndex: number): string {
+  return lineup[slotIndex]?.startAt ?? startAt;
 }
 
 const lineupField: RowsDescriptor<PerformanceValues> = {
@@ -43,6 +50,10 @@ const lineupField: RowsDescriptor<PerformanceValues> = {
       getTimeZone,
       name: `lineup.${index}.startAt`,
       label: 'Set starts',
+      getDayStart: values => ({
+        date: getFestivalDate(getSlotStart(values, index), values.timeZone),
+        time: DAY_START_TIME,
+      }),
       initialMode: 'time',
       deriveValues: (startAt, values) => (startAt ? edits.moveSlot(startAt, values, index) : {}),
     },
@@ -51,6 +62,7 @@ const lineupField: RowsDescriptor<PerformanceValues> = {
       getTimeZone,
       name: `lineup.${index}.endAt`,
       label: 'Set ends',
+      getDayStart: values => getWallClock(getSlotStart(values, index), values.timeZone),
       initialMode: 'time',
     },
     { kind: 'text', name: `lineup.${index}.stage`, label: 'Stage', inputProps: NAME_INPUT_PROPS },
@@ -87,7 +99,7 @@ export const performanceForm: FormDefinition<'performance', PerformanceValues> =
       apiName: 'venueId',
       label: 'Venue',
       entityType: 'venue',
-      deriveValues: edits.adoptVenueTimeZone,
+      deriveValues: edits.convertToVenueTimeZone,
     },
     {
       kind: 'dateTime',
@@ -97,7 +109,14 @@ export const performanceForm: FormDefinition<'performance', PerformanceValues> =
       deriveValues: (startAt, values) => (startAt ? edits.moveShow(startAt, values) : {}),
     },
     { kind: 'component', Component: MoveSetsOffer },
-    { kind: 'dateTime', getTimeZone, name: 'endAt', label: 'Ends', initialMode: 'time' },
+    {
+      kind: 'dateTime',
+      getTimeZone,
+      name: 'endAt',
+      label: 'Ends',
+      getDayStart: ({ startAt, timeZone }) => getWallClock(startAt, timeZone),
+      initialMode: 'time',
+    },
     { kind: 'component', Component: TimesNote },
     lineupField,
     { kind: 'text', name: 'priceText', label: 'Price' },
@@ -177,6 +196,7 @@ export const performanceForm: FormDefinition<'performance', PerformanceValues> =
     };
   },
   duplicateValues: edits.duplicateShow,
+  mergeRows: edits.mergeLineups,
   isNotifyingChange: edits.isNotifyingChange,
   Footer: CancelShowButton,
 };

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { TextButton } from '../../../../components/controls/buttons';
 import { formatTimeZoneNote } from '../../../../formatters/editor';
 import { formatCount } from '../../../../formatters/text';
 import { AppText } from '../../../../theme/AppText';
-import { WrappingRow } from '../../../../theme/primitives';
-import { WarningCard } from '../../parts/WarningCard';
+import { InlinePrompt } from '../../parts/InlinePrompt';
 import { useApplyEdits } from '../fields/useField';
 import { moveLineup } from './performanceEdits';
 import type { PerformanceValues } from './performanceSchema';
@@ -31,21 +29,18 @@ export function MoveSetsOffer(): ReactElement | null {
   if (unmovedSlotCount === 0) {
     return null;
   }
-  const slotCountText = formatCount(unmovedSlotCount, 'set');
   return (
-    <WarningCard icon="clock-edit-outline" message="The show has moved. Move its lineup with it?">
-      <WrappingRow $gap={24}>
-        <TextButton
-          label={`Move ${slotCountText}`}
-          color="textPrimary"
-          onPress={() => applyEdits(moveLineup(getValues()))}
-        />
-        <TextButton
-          label="Keep set times"
-          color="textSecondary"
-          onPress={() => applyEdits({ lineupBaseAt: getValues('startAt') })}
-        />
-      </WrappingRow>
-    </WarningCard>
+    <InlinePrompt
+      icon="clock-edit-outline"
+      title="The show has moved. Move its lineup with it?"
+      primaryAction={{
+        label: `Move ${formatCount(unmovedSlotCount, 'set')}`,
+        onPress: () => applyEdits(moveLineup(getValues())),
+      }}
+      secondaryAction={{
+        label: 'Keep set times',
+        onPress: () => applyEdits({ lineupBaseAt: getValues('startAt') }),
+      }}
+    />
   );
 }

@@ -90,7 +90,7 @@ const locationFields: TextDescriptor<VenueValues>[] = [
 ];
 
 /** What a picker asks for to create a venue in place. */
-export const ESSENTIAL_VENUE_FIELDS = [nameField, ...locationFields];
+export const INLINE_VENUE_FIELDS = [nameField, ...locationFields];
 
 export const venueForm: FormDefinition<'venue', VenueValues> = {
   entityType: 'venue',

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch, type FieldValues } from 'react-hook-form';
 import { useTheme } from 'styled-components/native';
@@ -5,7 +6,12 @@ import { FilledButton, OutlineButton } from '../../../../components/controls/but
 import { UnderlineTabs } from '../../../../components/controls/UnderlineTabs';
 import { SelectField } from '../../../../components/inputs/SelectField';
 import { Sheet } from '../../../../components/sheets/Sheet';
-import { getInstant, getWallClock, type WallClock } from '../../../../domain/editor/wallClock';
+import {
+  getInstant,
+  getWallClock,
+  setTimeWithinDay,
+  type WallClock,
+} from '../../../../domain/editor/wallClock';
 import { formatFullDate } from '../../../../formatters/dates';
 import {
   formatTimeOfDay,
@@ -67,10 +73,10 @@ export function DateTimeField<Values extends FieldValues>({
 }: {
   descriptor: DateTimeDescriptor<Values>;
 }): ReactElement {
-  const { label, getTimeZone, initialMode = 'date', isOptional } = descriptor;
+  const { label, getTimeZone, getDayStart, initialMode = 'date', isOptional } = descriptor;
   const { DatePicker } = useServices();
   const { isDark } = useTheme();
-  const { control } = useFormContext<Values>();
+  const { control, getValues } = useFormContext<Values>();
   const timeZone = useWatch({ control, compute: getTimeZone });
   const { value, setValue, fieldProps } = useField(descriptor);
   const defaultWallClock = { date: useAppSelector(selectToday), time: '12:00' };
@@ -84,9 +90,23 @@ export function DateTimeField<Values extends FieldValues>({
     setIsOpen(true);
   }
 
+  function changeWallClock(pickedValue: string): void {
+    setWallClock(
+      mode === 'time' && getDayStart
+        ? setTimeWithinDay(wallClock, pickedValue, getDayStart(getValues()))
+        : { ...wallClock, [mode]: pickedValue },
+    );
+  }
+
   function commitInstant(instant: string | null): void {
     setValue(instant);
     setIsOpen(false);
+  }
+
+  function commitWallClock(): void {
+    // Converting an unchanged value would move an instant that lies in a repeated hour.
+    const isUnchanged = value !== null && isEqual(wallClock, getWallClock(value, timeZone));
+    commitInstant(isUnchanged ? value : getInstant(wallClock, timeZone));
   }
 
   return (
@@ -120,13 +140,10 @@ export function DateTimeField<Values extends FieldValues>({
             mode={mode}
             value={wallClock[mode]}
             isDark={isDark}
-            onChange={reading => setWallClock({ ...wallClock, [mode]: reading })}
+            onChange={changeWallClock}
           />
           <Column $gap={8}>
-            <FilledButton
-              label="Done"
-              onPress={() => commitInstant(getInstant(wallClock, timeZone))}
-            />
+            <FilledButton label="Done" onPress={commitWallClock} />
             {isOptional && value !== null && (
               <OutlineButton label="Clear" color="outline" onPress={() => commitInstant(null)} />
             )}

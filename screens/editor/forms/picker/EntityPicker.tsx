@@ -1,9 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { TextButton } from '../../../../components/controls/buttons';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Sheet, type SheetProps } from '../../../../components/sheets/Sheet';
-import { Inset, WrappingRow } from '../../../../theme/primitives';
-import { WarningCard } from '../../parts/WarningCard';
-import { InlineCreateForm, type CreationRequest } from './InlineCreateForm';
+import { useServices } from '../../../../hooks/useServices';
+import { useAppSelector } from '../../../../hooks/useStore';
+import { selectSignInPrompt } from '../../../../store/session/signInPromptSlice';
+import { Inset } from '../../../../theme/primitives';
+import { InlinePrompt } from '../../parts/InlinePrompt';
+import { InlineCreateForm, type Creation } from './InlineCreateForm';
 import { PickerList, type PickerListProps } from './PickerList';
 
 type EntityPickerProps = Pick<SheetProps, 'title' | 'isVisible' | 'onClose'> &
@@ -16,9 +18,17 @@ export function EntityPicker({
   onClose,
   ...listProps
 }: EntityPickerProps): ReactElement {
-  const [creation, setCreation] = useState<CreationRequest | null>(null);
+  const { generateId } = useServices();
+  // Only one sheet shows at a time, so this one hides while an expired session asks for sign-in.
+  const isSigningIn = useAppSelector(selectSignInPrompt).isOpen;
+  const [creation, setCreation] = useState<Creation | null>(null);
   // The question is part of this sheet, because a second sheet cannot open over it.
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const storeValues = useCallback(
+    (values: Creation['values']) => setCreation(current => current && { ...current, values }),
+    [],
+  );
 
   function endCreation(): void {
     setCreation(null);
@@ -28,34 +38,39 @@ export function EntityPicker({
   return (
     <Sheet
       title={creation ? `New ${creation.entityType}` : title}
-      isVisible={isVisible}
+      isVisible={isVisible && !isSigningIn}
       isFullHeight
       onClose={creation ? () => setIsConfirmingDiscard(true) : onClose}
     >
       {isConfirmingDiscard && (
         <Inset style={{ paddingBottom: 16 }}>
-          <WarningCard icon="alert-outline" message="What you typed here hasn’t been saved.">
-            <WrappingRow $gap={24}>
-              <TextButton label="Discard" color="textPrimary" onPress={endCreation} />
-              <TextButton
-                label="Keep editing"
-                color="textSecondary"
-                onPress={() => setIsConfirmingDiscard(false)}
-              />
-            </WrappingRow>
-          </WarningCard>
+          <InlinePrompt
+            icon="alert-outline"
+            title="What you typed here hasn’t been saved."
+            primaryAction={{ label: 'Discard', onPress: endCreation }}
+            secondaryAction={{
+              label: 'Keep editing',
+              onPress: () => setIsConfirmingDiscard(false),
+            }}
+          />
         </Inset>
       )}
       {creation ? (
         <InlineCreateForm
           {...creation}
+          onUnmount={storeValues}
           onChoose={summary => {
             endCreation();
             listProps.onChoose(summary);
           }}
         />
       ) : (
-        <PickerList {...listProps} onCreate={setCreation} />
+        <PickerList
+          {...listProps}
+          onCreate={(entityType, name) =>
+            setCreation({ entityType, id: generateId(), values: { name } })
+          }
+        />
       )}
     </Sheet>
   );

@@ -1,21 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useEffect, type ReactElement } from 'react';
 import { FormProvider, useForm, useFormContext } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { FilledButton } from '../../../../components/controls/buttons';
-import { BottomSpacer } from '../../../../components/layout/BottomBar';
+import { BottomBar } from '../../../../components/layout/BottomBar';
+import { FormContent } from '../../../../components/layout/FormContent';
 import { LoadErrorState } from '../../../../components/states/commonStates';
 import { showErrorToast } from '../../../../components/states/toasts';
 import type { EntitySummary } from '../../../../domain/editor/types';
 import { ENTITY_NOUNS } from '../../../../formatters/editor';
-import { toLoadable } from '../../../../hooks/useEntities';
+import { getLoadable } from '../../../../hooks/useEntities';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { selectNow } from '../../../../store/deviceSlice';
 import { editorApi } from '../../../../store/editor/editorApi';
 import { getQueryFailure } from '../../../../store/editor/getQueryFailure';
-import { Inset } from '../../../../theme/primitives';
-import { artistForm, ESSENTIAL_ARTIST_FIELDS } from '../definitions/artistForm';
-import { ESSENTIAL_VENUE_FIELDS, venueForm } from '../definitions/venueForm';
+import { artistForm, INLINE_ARTIST_FIELDS, type ArtistValues } from '../definitions/artistForm';
+import { INLINE_VENUE_FIELDS, venueForm, type VenueValues } from '../definitions/venueForm';
 import { DuplicateWarning } from '../DuplicateWarning';
 import type { TextDescriptor } from '../fieldDescriptors';
 import { TextInputField, ToggleField } from '../fields/simpleFields';
@@ -23,42 +23,52 @@ import { PUBLISHED_FIELD, type BaseValues, type FormDefinition } from '../formDe
 import { FormSkeleton } from '../FormSkeleton';
 import { reportSaveFailure } from '../formErrors';
 
-type CreatableType = 'artist' | 'venue';
+export type CreatableType = 'artist' | 'venue';
 
-export interface CreationRequest {
+export interface Creation {
   entityType: CreatableType;
-  name: string;
+  /** A retry repeats this id, so the server creates no second entity. */
+  id: string;
+  values: Partial<ArtistValues & VenueValues>;
 }
 
-interface InlineCreateFormProps extends CreationRequest {
+interface CreationHandlers {
   onChoose: (summary: EntitySummary) => void;
+  /** Receives what was typed: a sheet that hides unmounts its content. */
+  onUnmount: (values: Creation['values']) => void;
 }
 
-interface EssentialFormProps<Values extends BaseValues> {
+interface CreationFormProps<Values extends BaseValues> extends CreationHandlers {
+  id: string;
   definition: Pick<FormDefinition<CreatableType, Values>, 'entityType' | 'schema'>;
   fields: TextDescriptor<Values>[];
   initialValues: Values;
-  onChoose: InlineCreateFormProps['onChoose'];
 }
 
-function EssentialForm<Values extends BaseValues>({
+function CreationForm<Values extends BaseValues>({
+  id,
   definition: { entityType, schema },
   fields,
   initialValues,
   onChoose,
-}: EssentialFormProps<Values>): ReactElement {
+  onUnmount,
+}: CreationFormProps<Values>): ReactElement {
   const form = useForm({ values: initialValues, resolver: zodResolver(schema) });
-  const [saveEntity, { data: savedEntity }] = editorApi.useSaveEntityMutation();
+  const { getValues } = form;
+  const [saveEntity] = editorApi.useSaveEntityMutation();
   const [fetchDetail] = editorApi.useLazyGetEntityDetailQuery();
 
+  useEffect(() => {
+    return () => onUnmount(getValues());
+  }, [getValues, onUnmount]);
+
   const submitForm = form.handleSubmit(async input => {
-    // With the id, a retry after a failed `fetchDetail` creates no second entity.
-    const saveResult = await saveEntity({ entityType, id: savedEntity?.id, input });
-    if (saveResult.error) {
-      reportSaveFailure(getQueryFailure(saveResult.error), fields, form.setError);
+    const { error: saveError } = await saveEntity({ entityType, id, isNew: true, input });
+    if (saveError) {
+      reportSaveFailure(getQueryFailure(saveError), fields, form.setError);
       return;
     }
-    const { data: detail, error } = await fetchDetail({ entityType, id: saveResult.data.id });
+    const { data: detail, error } = await fetchDetail({ entityType, id });
     if (detail) {
       onChoose(detail.summary);
     } else if (error) {
@@ -68,34 +78,37 @@ function EssentialForm<Values extends BaseValues>({
 
   return (
     <FormProvider {...form}>
-      <Inset $gap={16}>
-        {fields.map(descriptor => (
-          <Fragment key={descriptor.name}>
-            <TextInputField descriptor={descriptor} />
-            <DuplicateWarning descriptor={descriptor} actionLabel="Use" onChoose={onChoose} />
-          </Fragment>
-        ))}
-        <ToggleField descriptor={PUBLISHED_FIELD} />
-
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <FormContent $gap={16}>
+          {fields.map(descriptor => (
+            <Fragment key={descriptor.name}>
+              <TextInputField descriptor={descriptor} />
+              <DuplicateWarning descriptor={descriptor} actionLabel="Use" onChoose={onChoose} />
+            </Fragment>
+          ))}
+          <ToggleField descriptor={PUBLISHED_FIELD} />
+        </FormContent>
+      </ScrollView>
+      <BottomBar>
         <FilledButton
           label={`Create ${ENTITY_NOUNS[entityType].singular}`}
           isBusy={form.formState.isSubmitting}
           onPress={() => void submitForm()}
         />
-      </Inset>
+      </BottomBar>
     </FormProvider>
   );
 }
 
-/** Creates an entity from a picker. It starts out as published as the form that the picker is in. */
+/** Creates an entity from a picker. Its `published` defaults to that of the surrounding form. */
 export function InlineCreateForm({
   entityType,
-  name,
-  onChoose,
-}: InlineCreateFormProps): ReactElement {
+  values,
+  ...formProps
+}: Creation & CreationHandlers): ReactElement {
   const now = useAppSelector(selectNow);
   const published = useFormContext<BaseValues>().getValues('published');
-  const overview = toLoadable(editorApi.useGetEditorOverviewQuery(undefined));
+  const overview = getLoadable(editorApi.useGetEditorOverviewQuery(undefined));
   if (overview.status !== 'ready') {
     return overview.status === 'loading' ? (
       <FormSkeleton />
@@ -105,24 +118,19 @@ export function InlineCreateForm({
   }
 
   const context = { now, defaultTimeZone: overview.entity.defaultTimeZone };
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled">
-      {entityType === 'artist' ? (
-        <EssentialForm
-          onChoose={onChoose}
-          definition={artistForm}
-          fields={ESSENTIAL_ARTIST_FIELDS}
-          initialValues={{ ...artistForm.createValues(context), name, published }}
-        />
-      ) : (
-        <EssentialForm
-          onChoose={onChoose}
-          definition={venueForm}
-          fields={ESSENTIAL_VENUE_FIELDS}
-          initialValues={{ ...venueForm.createValues(context), name, published }}
-        />
-      )}
-      <BottomSpacer />
-    </ScrollView>
+  return entityType === 'artist' ? (
+    <CreationForm
+      {...formProps}
+      definition={artistForm}
+      fields={INLINE_ARTIST_FIELDS}
+      initialValues={{ ...artistForm.createValues(context), published, ...values }}
+    />
+  ) : (
+    <CreationForm
+      {...formProps}
+      definition={venueForm}
+      fields={INLINE_VENUE_FIELDS}
+      initialValues={{ ...venueForm.createValues(context), published, ...values }}
+    />
   );
 }

@@ -19,7 +19,7 @@ import { editorApi } from '../../../../store/editor/editorApi';
 import { Fill, Inset } from '../../../../theme/primitives';
 import { PagedList } from '../../parts/PagedList';
 import { SummaryRow } from '../../parts/SummaryRow';
-import type { CreationRequest } from './InlineCreateForm';
+import type { CreatableType } from './InlineCreateForm';
 
 export interface PickerListProps {
   entityTypes: [EntityType, ...EntityType[]];
@@ -27,7 +27,7 @@ export interface PickerListProps {
   /** A button below the list. */
   action?: ButtonAction;
   onChoose: (summary: EntitySummary) => void;
-  onCreate: (request: CreationRequest) => void;
+  onCreate: (entityType: CreatableType, name: string) => void;
 }
 
 export function PickerList({
@@ -71,7 +71,7 @@ export function PickerList({
             icon="plus-circle-outline"
             label={name ? `Add “${name}” as a new ${singular}` : `Add a new ${singular}`}
             style={{ justifyContent: 'flex-start' }}
-            onPress={() => onCreate({ entityType, name })}
+            onPress={() => onCreate(entityType, name)}
           />
         </Inset>
       )}

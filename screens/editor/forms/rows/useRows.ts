@@ -8,6 +8,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { showToast } from '../../../../components/states/toasts';
+import { formatCount } from '../../../../formatters/text';
 import type { RowsDescriptor, RowSummary } from '../fieldDescriptors';
 import { useApplyEdits } from '../fields/useField';
 
@@ -56,6 +57,16 @@ export function useRows<Values extends FieldValues>(
       .find(Boolean);
   }
 
+  function showUndoToast(message: string, undoChange: () => void): void {
+    showToast(message, {
+      label: 'Undo',
+      onPress() {
+        setExpandedRow(null);
+        undoChange();
+      },
+    });
+  }
+
   return {
     rows: summaries.map((summary, index) => ({
       ...summary,
@@ -75,13 +86,9 @@ export function useRows<Values extends FieldValues>(
       const removedRows = rowValues.slice(index, index + 1);
       setExpandedRow(null);
       fieldArray.remove(index);
-      showToast(`Removed “${title}”`, {
-        label: 'Undo',
-        onPress() {
-          setExpandedRow(null);
-          fieldArray.insert(index, removedRows, { shouldFocus: false });
-        },
-      });
+      showUndoToast(`Removed “${title}”`, () =>
+        fieldArray.insert(index, removedRows, { shouldFocus: false }),
+      );
     },
     moveRowUp({ index }) {
       setExpandedRow(null);
@@ -95,9 +102,13 @@ export function useRows<Values extends FieldValues>(
       setExpandedRow(null);
       if (mode === 'append') {
         fieldArray.append(pastedRows, { shouldFocus: false });
-      } else {
-        fieldArray.replace(pastedRows);
+        return;
       }
+      const replacedRows: FieldArray<Values>[] = getValues(name);
+      fieldArray.replace(pastedRows);
+      showUndoToast(`Replaced ${formatCount(replacedRows.length, rowNoun)}`, () =>
+        fieldArray.replace(replacedRows),
+      );
     },
   };
 }
