@@ -1,2 +1,0 @@
-ALTER TABLE "catalog_changes" ADD COLUMN "changed_at" timestamp(3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
-CREATE INDEX "catalog_changes_changed_at" ON "catalog_changes" USING btree ("entity_type","changed_at");
