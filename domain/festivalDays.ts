@@ -1,4 +1,4 @@
-import { addMinutes, subHours } from 'date-fns';
+import { addHours, addMinutes, subHours } from 'date-fns';
 import type { Festival, Performance } from '../services/api/types';
 import { listDates, type DateRange } from './dates';
 import { getTimePhase, type TimePhase, type VenuesById } from './performances';
@@ -67,4 +67,13 @@ export function getOpeningDate(
 /** Returns the minutes by which the venue's clock is ahead of the device's; negative if behind. */
 export function getVenueClockDifference({ startDate }: DateRange, timeZone: string): number {
   return getClockDifferenceMinutes(`${startDate}T12:00:00.000Z`, timeZone);
+}
+
+/** Returns the instant at which the last day ends, which is the next morning in `timeZone`. */
+export function getFestivalEndAt({ endDate }: DateRange, timeZone: string): string {
+  const wallClock = addHours(new Date(endDate), 24 + DAY_START_HOUR);
+  return addMinutes(
+    wallClock,
+    -getZoneOffsetMinutes(wallClock.toISOString(), timeZone),
+  ).toISOString();
 }

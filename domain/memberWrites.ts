@@ -5,6 +5,8 @@ import type { ApiSchemas, Favorite, Ticket, TimetablePick, User } from '../servi
 export interface MemberData {
   /** Null for a guest. */
   user: User | null;
+  /** False from sign-in until the lists below first arrive. */
+  isLoaded: boolean;
   favoritesByTargetId: Record<string, Favorite>;
   picksBySlotId: Record<string, TimetablePick>;
   ticketsById: Record<string, Ticket>;
@@ -13,7 +15,7 @@ export interface MemberData {
 /** Each write sets an end state under a client-side id, so sending it twice is harmless. */
 export type MemberWrite =
   | { kind: 'addFavorite' | 'removeFavorite'; favorite: Favorite }
-  | { kind: 'addPick' | 'removePick'; pick: TimetablePick }
+  | { kind: 'addPick' | 'removePick'; pick: TimetablePick; artistName: string }
   | { kind: 'saveTicket' | 'deleteTicket'; ticket: Ticket }
   | { kind: 'updateAccount'; changes: ApiSchemas['AccountInput'] }
   | { kind: 'sendFeedback'; feedback: ApiSchemas['FeedbackInput'] };

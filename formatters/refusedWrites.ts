@@ -10,7 +10,7 @@ export function describeRefusedWrite(write: MemberWrite): { title: string; typed
       return { title: `Your star on ${getTargetName(write.favorite)} wasn’t saved` };
     case 'addPick':
     case 'removePick':
-      return { title: 'A change to your timetable wasn’t saved' };
+      return { title: `Your timetable change for ${write.artistName} wasn’t saved` };
     case 'saveTicket': {
       const { performance, seatText, bookingNo, note } = write.ticket;
       const typedLines = [

@@ -26,7 +26,7 @@ export type Loadable<Entity> =
   | { status: 'loading' | 'notFound' | 'error'; retry: () => void };
 
 interface QueryState<Entity> {
-  currentData?: Entity;
+  currentData?: Entity | null;
   error?: unknown;
   isFetching: boolean;
   refetch: () => unknown;
@@ -38,7 +38,7 @@ export function getLoadable<Entity>(
   staleEntity?: Entity,
 ): Loadable<Entity> {
   const retry = (): void => void query.refetch();
-  if (isNotFound(query.error)) {
+  if (query.currentData === null || isNotFound(query.error)) {
     return { status: 'notFound', retry };
   }
   const entity = query.currentData ?? staleEntity;

@@ -5,6 +5,8 @@ interface DeviceTime {
   /** The current instant, updated each minute and on foreground. */
   now: string;
   today: string;
+  /** An input for selectors whose result depends on the device's time zone. */
+  utcOffsetMinutes: number;
 }
 
 interface DeviceState extends DeviceTime {
@@ -13,7 +15,11 @@ interface DeviceState extends DeviceTime {
 
 function getDeviceTime(timestamp: number): DeviceTime {
   const time = new Date(timestamp);
-  return { now: time.toISOString(), today: getLocalDate(time) };
+  return {
+    now: time.toISOString(),
+    today: getLocalDate(time),
+    utcOffsetMinutes: -time.getTimezoneOffset(),
+  };
 }
 
 const initialState: DeviceState = { ...getDeviceTime(0), isOnline: true };
@@ -33,10 +39,12 @@ export const deviceSlice = createSlice({
   selectors: {
     selectNow: state => state.now,
     selectToday: state => state.today,
+    selectUtcOffsetMinutes: state => state.utcOffsetMinutes,
     selectIsOnline: state => state.isOnline,
   },
 });
 
 export const enterForeground = createAction('device/enterForeground');
 export const { setCurrentTime, setConnectivity } = deviceSlice.actions;
-export const { selectNow, selectToday, selectIsOnline } = deviceSlice.selectors;
+export const { selectNow, selectToday, selectUtcOffsetMinutes, selectIsOnline } =
+  deviceSlice.selectors;

@@ -118,7 +118,8 @@ describe('festivals', () => {
     ['2027-05-15', ['1 day']],
     ['2027-05-16', ['Today']],
     ['2027-05-17', ['Today']],
-    ['2027-05-18', []],
+    ['2027-05-18T00:30:00.000Z', ['Today']],
+    ['2027-05-18T06:00:00.000Z', []],
   ])('on %s labels a festival of 16–17 May as %j', (date, expectedLabels) => {
     const snapshot = buildSnapshot({ festivals: [earlyFestival] });
 

@@ -12,6 +12,7 @@ import {
   getStartBounds,
 } from '../dates';
 import { DEEP_LINK_PREFIX } from '../deepLinks';
+import { getFestivalEndAt, getFestivalTimeZone } from '../festivalDays';
 import { DAYS_AFTER_TODAY, takeShowsAcrossDays } from '../showLists';
 import type { WidgetRow } from './snapshotFormat';
 import { addEmptyMessage, type WidgetSchedule, type WidgetSources } from './widgetSchedule';
@@ -108,13 +109,16 @@ function buildFestivalRow(festival: Festival, today: string): WidgetRow {
   };
 }
 
-export function createFestivalsSchedule({ festivals }: WidgetSources): WidgetSchedule {
+export function createFestivalsSchedule({ festivals, catalog }: WidgetSources): WidgetSchedule {
+  const getEndAt = memoize((festival: Festival) =>
+    getFestivalEndAt(festival, getFestivalTimeZone(festival, catalog.venuesById)),
+  );
   return {
-    changeInstants: [],
+    changeInstants: festivals.map(getEndAt),
     getContent(instant) {
       const today = getLocalDate(instant);
       const rows = festivals
-        .filter(festival => festival.endDate >= today)
+        .filter(festival => instant < getEndAt(festival))
         .slice(0, FESTIVAL_ROW_COUNT)
         .map(festival => buildFestivalRow(festival, today));
       return addEmptyMessage(

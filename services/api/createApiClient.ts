@@ -31,7 +31,8 @@ export function createApiClient(
     timeoutMs = REQUEST_TIMEOUT_MS,
     ...request
   }: ApiRequest): Promise<Body> {
-    const token = await tokenStore.getToken();
+    // With an unreadable keychain, public requests still work and the others ask for a sign-in.
+    const token = await tokenStore.getToken().catch(() => null);
     // axios's own timeout counts only idle time on iOS.
     const abortController = new AbortController();
     const timer = setTimeout(() => abortController.abort(), timeoutMs);

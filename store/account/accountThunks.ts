@@ -1,7 +1,7 @@
 import { getApiFailure, isSessionExpired } from '../../services/api/apiError';
 import type { ResponseOf } from '../../services/api/types';
 import type { ProviderName } from '../../services/identityProviders';
-import { expireSession } from '../session/sessionSlice';
+import { expireSession, setDeletionUnconfirmed } from '../session/sessionSlice';
 import { signIn, signOut } from '../session/sessionThunks';
 import { dismissSignInPrompt } from '../session/signInPromptSlice';
 import type { AppThunk } from '../types';
@@ -41,10 +41,15 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     try {
       await api.sendRequest({ method: 'DELETE', url: '/account' });
     } catch (error) {
-      if (isSessionExpired(getApiFailure(error))) {
-        dispatch(expireSession(generation));
+      const failure = getApiFailure(error);
+      if (!isSessionExpired(failure)) {
+        dispatch(setDeletionUnconfirmed(true));
+        throw error;
       }
-      throw error;
+      if (!getState().session.isDeletionUnconfirmed) {
+        dispatch(expireSession(generation));
+        throw error;
+      }
     }
     await dispatch(signOut());
     // A concurrent sync can have met the deleted session and opened the prompt.

@@ -1,5 +1,10 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
-import { getApiFailure, isSessionExpired, type ApiFailure } from '../../services/api/apiError';
+import {
+  getApiFailure,
+  isNotFound,
+  isSessionExpired,
+  type ApiFailure,
+} from '../../services/api/apiError';
 import type { ApiRequest } from '../../services/api/createApiClient';
 import { fetchAllPages } from '../../services/api/fetchAllPages';
 import type { Page } from '../../services/api/types';
@@ -9,10 +14,12 @@ import { expireSession, type SessionState } from '../session/sessionSlice';
 interface QueryRequest extends ApiRequest {
   /** Follows `nextCursor` to the end, and yields the items of every page as one array. */
   isEveryPage?: boolean;
+  /** Yields null for a missing entity. Unlike an error, that replaces the cached result. */
+  isNullable?: boolean;
 }
 
 export const baseQuery: BaseQueryFn<QueryRequest, unknown, ApiFailure> = async (
-  { isEveryPage, ...request },
+  { isEveryPage, isNullable, ...request },
   { dispatch, extra, getState },
 ) => {
   const { generation } = (getState() as { session: SessionState }).session;
@@ -28,7 +35,7 @@ export const baseQuery: BaseQueryFn<QueryRequest, unknown, ApiFailure> = async (
     if (isSessionExpired(failure)) {
       dispatch(expireSession(generation));
     }
-    return { error: failure };
+    return isNullable && isNotFound(failure) ? { data: null } : { error: failure };
   }
 };
 

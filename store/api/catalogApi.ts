@@ -44,7 +44,7 @@ export function createTags(
 
 /**
  * Published content that sync does not carry. Results are persisted, shown at once and revalidated
- * in the background. Sync invalidates them by entity id.
+ * in the background. `refetchOnReconnect` must stay off: it deletes every result that is not on screen.
  */
 export const catalogApi = createApi({
   reducerPath: 'catalogApi',
@@ -52,13 +52,15 @@ export const catalogApi = createApi({
   tagTypes: ENTITY_TYPES,
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
-  refetchOnReconnect: true,
   endpoints: build => {
     const defineDetail = <Entity>(
       type: EntityType,
-    ): ReturnType<typeof build.query<Entity, string>> =>
-      build.query<Entity, string>({
-        query: id => ({ url: `/${RESOURCE_PATHS[type]}/${encodeURIComponent(id)}` }),
+    ): ReturnType<typeof build.query<Entity | null, string>> =>
+      build.query<Entity | null, string>({
+        query: id => ({
+          url: `/${RESOURCE_PATHS[type]}/${encodeURIComponent(id)}`,
+          isNullable: true,
+        }),
         providesTags: (_entity, _error, id) => createTags(type, [{ id }]),
       });
 
@@ -104,8 +106,10 @@ export const catalogApi = createApi({
           isEveryPage: true,
         }),
         // The server resends a performance whenever one of its setlists changes.
-        providesTags: (_setlists, _error, performanceId) =>
-          createTags('performance', [{ id: performanceId }]),
+        providesTags: (setlists, _error, performanceId) => [
+          ...createTags('performance', [{ id: performanceId }]),
+          ...createTags('setlist', setlists),
+        ],
       }),
     };
   },

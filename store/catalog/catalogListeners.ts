@@ -1,30 +1,24 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { compact, uniq } from 'es-toolkit';
 import { resolveImageUrl } from '../../services/api/resolveImageUrl';
-import type { ChangeSet } from '../../services/api/types';
 import { selectRecentAlbums } from '../albums/albumSelectors';
-import { catalogApi, createTags, ENTITY_TYPES } from '../api/catalogApi';
+import { catalogApi } from '../api/catalogApi';
+import { fetchQueries, refreshCachedQueries } from '../api/refreshCachedQueries';
 import { selectNow } from '../deviceSlice';
 import { selectFavoriteArtistIds, selectPickedSlots } from '../member/memberSelectors';
 import { completeSync } from '../sync/syncSlice';
 import type { RootState, StartListening } from '../types';
-import { acknowledgeWrite } from '../writeQueue/writeQueueSlice';
+import { acknowledgeWrite, selectQueuedWrites } from '../writeQueue/writeQueueSlice';
 import {
   selectArtistsById,
   selectFestivals,
   selectPerformanceArtworkUrl,
   selectPerformances,
 } from './catalogSelectors';
-import { COLLECTION_ENTITY_TYPES, COLLECTION_NAMES, receiveSyncPages } from './catalogSlice';
+import { receiveSyncPages } from './catalogSlice';
 
 const MAX_PREFETCHED_ARTIST_COUNT = 150;
 const MAX_PREFETCHED_IMAGES_PER_KIND = 40;
-
-function getChangedTags(changes: ChangeSet): ReturnType<typeof createTags> {
-  return [
-    ...COLLECTION_NAMES.flatMap(name => createTags(COLLECTION_ENTITY_TYPES[name], changes[name])),
-    ...changes.deletions.flatMap(deletion => createTags(deletion.entityType, [deletion])),
-  ];
-}
 
 function selectMemberArtistIds(state: RootState): string[] {
   return uniq([
@@ -50,23 +44,22 @@ function selectPrefetchedImageUrls(state: RootState): string[] {
 export function addCatalogListeners(startListening: StartListening): void {
   startListening({
     actionCreator: receiveSyncPages,
-    effect({ payload: { pages } }, { dispatch }) {
-      const staleTags = pages.some(page => page.isReset)
-        ? ENTITY_TYPES
-        : pages.flatMap(page => (page.changes ? getChangedTags(page.changes) : []));
-      dispatch(catalogApi.util.invalidateTags(staleTags));
-    },
+    effect: ({ payload: { pages } }, { dispatch }) => dispatch(refreshCachedQueries(pages)),
   });
 
   startListening({
-    predicate: action => completeSync.match(action) || acknowledgeWrite.match(action),
-    effect(_action, { dispatch, getState }) {
-      const artistIds = selectMemberArtistIds(getState()).slice(0, MAX_PREFETCHED_ARTIST_COUNT);
-      for (const artistId of artistIds) {
-        if (!catalogApi.endpoints.getArtist.select(artistId)(getState()).data) {
-          void dispatch(catalogApi.util.prefetch('getArtist', artistId, {}));
-        }
-      }
+    // Queued writes have the connection first.
+    predicate: (action, state) =>
+      isAnyOf(completeSync, acknowledgeWrite)(action) && selectQueuedWrites(state).length === 0,
+    async effect(_action, { dispatch, getState }) {
+      const missingArtistIds = selectMemberArtistIds(getState())
+        .slice(0, MAX_PREFETCHED_ARTIST_COUNT)
+        .filter(artistId => !catalogApi.endpoints.getArtist.select(artistId)(getState()).data);
+      await dispatch(
+        fetchQueries(
+          missingArtistIds.map(artistId => ({ endpointName: 'getArtist', originalArgs: artistId })),
+        ),
+      );
     },
   });
 

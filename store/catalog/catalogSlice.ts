@@ -6,19 +6,18 @@ import {
   type EntityState,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { ChangeSet, EntityType, SyncPage, SyncWindow } from '../../services/api/types';
+import type { ChangeSet, SyncPage, SyncWindow } from '../../services/api/types';
 
-export const COLLECTION_ENTITY_TYPES = {
-  artists: 'artist',
-  venues: 'venue',
-  albums: 'album',
-  performances: 'performance',
-  festivals: 'festival',
-  news: 'news',
-} as const satisfies Record<Exclude<keyof ChangeSet, 'deletions'>, EntityType>;
+export const COLLECTION_NAMES = [
+  'artists',
+  'venues',
+  'albums',
+  'performances',
+  'festivals',
+  'news',
+] as const;
 
-type CollectionName = keyof typeof COLLECTION_ENTITY_TYPES;
-export const COLLECTION_NAMES = Object.keys(COLLECTION_ENTITY_TYPES) as CollectionName[];
+type CollectionName = (typeof COLLECTION_NAMES)[number];
 
 /** What the collections are complete up to. */
 export interface SyncCheckpoint {

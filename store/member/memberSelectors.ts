@@ -26,6 +26,8 @@ export function selectIsMember(state: RootState): boolean {
   return selectUser(state) !== null;
 }
 
+export const selectHasMemberData = (state: RootState): boolean => state.member.isLoaded;
+
 export function selectHasValidSession(state: RootState): boolean {
   return selectIsMember(state) && !selectIsSessionExpired(state);
 }

@@ -7,6 +7,7 @@ import { acknowledgeWrite } from '../writeQueue/writeQueueSlice';
 
 const initialState: MemberData = {
   user: null,
+  isLoaded: false,
   favoritesByTargetId: {},
   picksBySlotId: {},
   ticketsById: {},

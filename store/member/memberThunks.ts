@@ -37,7 +37,7 @@ export function togglePick(slot: LineupSlot, festivalId: string): AppThunk {
     dispatch(
       requireMember({
         title: `Sign in to pick ${artistName}`,
-        pendingAction: enqueueWrite({ kind, pick }),
+        pendingAction: enqueueWrite({ kind, pick, artistName }),
       }),
     );
   };

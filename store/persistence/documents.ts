@@ -1,6 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { compact, orderBy, pick, xorBy } from 'es-toolkit';
-import { isNotFound } from '../../services/api/apiError';
+import { compact, isPlainObject, orderBy, pick, xorBy } from 'es-toolkit';
 import type { catalogApi } from '../api/catalogApi';
 import { COLLECTION_NAMES } from '../catalog/catalogSlice';
 import type { RootState } from '../types';
@@ -27,12 +26,16 @@ export const CATALOG_DOCUMENT_NAMES = [...COLLECTION_NAMES, 'checkpoint'];
 
 export type CachedQueries = Parameters<typeof catalogApi.util.upsertQueryEntries>[0];
 
-/** The most recently fetched on-demand results. */
+function isTextSearch(queryArguments: unknown): boolean {
+  return isPlainObject(queryArguments) && Boolean(queryArguments.q);
+}
+
+/** The most recently fetched on-demand results. Searches would crowd the others out. */
 const selectCachedQueries = createSelector(
   [(state: RootState) => state.catalogApi.queries],
   queries => {
     const entries = compact(Object.values(queries)).filter(
-      entry => entry.data && !isNotFound(entry.error),
+      entry => entry.data && !isTextSearch(entry.originalArgs),
     );
     return orderBy(entries, ['fulfilledTimeStamp'], ['desc'])
       .slice(0, MAX_CACHED_QUERY_COUNT)

@@ -3,7 +3,6 @@ import { buildAlbum, buildPerformance, buildTicket } from '../../test/builders';
 import { createTestPhone, flushPromises } from '../../test/createTestPhone';
 import { selectAlbumsById, selectHasCatalog } from '../catalog/catalogSelectors';
 import { toggleFavorite } from '../member/memberThunks';
-import { requestSync } from '../sync/syncSlice';
 import { enqueueWrite, selectQueuedWrites } from '../writeQueue/writeQueueSlice';
 import { CATALOG_DOCUMENT_NAMES } from './documents';
 
@@ -95,12 +94,9 @@ describe('when storage is full', () => {
     expect(phone.errorMessages).toEqual([expect.stringContaining('out of space')]);
   });
 
-  test('stores the catalog again once there is room', async () => {
+  test('stores the catalog again once there is room, with no signal', async () => {
     setMany.mockRestore();
-    phone.device.setState({ isOnline: true });
-    store.dispatch(requestSync());
-    await flushPromises();
-    phone.device.setState({ isOnline: false });
+    await jest.advanceTimersByTimeAsync(60_000);
 
     const restartedStore = await phone.launchStore();
 

@@ -3,6 +3,7 @@ import { isEmptyObject, omit, pickBy } from 'es-toolkit';
 import type { KeyValueStorage, Unsubscribe } from '../../services/system';
 import { reportError } from '../appActions';
 import { selectHasCatalog } from '../catalog/catalogSelectors';
+import { selectNow } from '../deviceSlice';
 import type { RootState } from '../types';
 import { selectCacheDocuments, selectUserDocuments } from './documents';
 import { removeDocuments, writeDocuments } from './documentStorage';
@@ -21,9 +22,8 @@ export function startPersistence(store: Store<RootState>, storage: KeyValueStora
     ...(selectHasCatalog(loadedState) ? selectCacheDocuments(loadedState) : {}),
   };
   let isWriting = false;
-  let isFailureReported = false;
-  /** The checkpoint at which the cache did not fit. It is tried again after the next sync. */
-  let failedCheckpoint: unknown = null;
+  /** The `selectNow` at which a write last failed. The cache is tried again when that moves on. */
+  let failureTime: string | null = null;
 
   async function writeChangedDocuments(valuesByName: Record<string, unknown>): Promise<void> {
     const changedValues = pickBy(valuesByName, (value, name) => value !== storedValues[name]);
@@ -39,7 +39,6 @@ export function startPersistence(store: Store<RootState>, storage: KeyValueStora
       await writeChangedDocuments(selectUserDocuments(state));
     } catch {
       const cacheNames = Object.keys(selectCacheDocuments(state));
-      failedCheckpoint = state.catalog.checkpoint;
       storedValues = omit(storedValues, cacheNames);
       await removeDocuments(storage, cacheNames);
       await writeChangedDocuments(selectUserDocuments(state));
@@ -47,18 +46,16 @@ export function startPersistence(store: Store<RootState>, storage: KeyValueStora
   }
 
   async function writeState(state: RootState): Promise<void> {
-    const { checkpoint } = state.catalog;
     try {
       await writeUserDocuments(state);
-      if (checkpoint && checkpoint !== failedCheckpoint) {
+      if (selectHasCatalog(state) && selectNow(state) !== failureTime) {
         await writeChangedDocuments(selectCacheDocuments(state));
       }
     } catch {
-      failedCheckpoint = checkpoint;
-    }
-    if (failedCheckpoint && !isFailureReported) {
-      isFailureReported = true;
-      store.dispatch(reportError(STORAGE_FULL_MESSAGE));
+      if (!failureTime) {
+        store.dispatch(reportError(STORAGE_FULL_MESSAGE));
+      }
+      failureTime = selectNow(state);
     }
   }
 

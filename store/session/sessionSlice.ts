@@ -7,9 +7,15 @@ export interface SessionState {
   generation: number;
   /** The server refused the token. The member's data and queued writes stay until they sign in. */
   isExpired: boolean;
+  /** A request to delete the account got no answer, so a refused token means that it succeeded. */
+  isDeletionUnconfirmed: boolean;
 }
 
-const initialState: SessionState = { generation: 0, isExpired: false };
+const initialState: SessionState = {
+  generation: 0,
+  isExpired: false,
+  isDeletionUnconfirmed: false,
+};
 
 export const startSession = createAction<User>('session/startSession');
 
@@ -22,14 +28,17 @@ export const sessionSlice = createSlice({
         state.isExpired = true;
       }
     },
+    setDeletionUnconfirmed(state, { payload }: PayloadAction<boolean>) {
+      state.isDeletionUnconfirmed = payload;
+    },
   },
   extraReducers: builder =>
     builder.addMatcher(isAnyOf(startSession, clearMemberData), state => ({
+      ...initialState,
       generation: state.generation + 1,
-      isExpired: false,
     })),
   selectors: { selectIsSessionExpired: state => state.isExpired },
 });
 
-export const { expireSession } = sessionSlice.actions;
+export const { expireSession, setDeletionUnconfirmed } = sessionSlice.actions;
 export const { selectIsSessionExpired } = sessionSlice.selectors;

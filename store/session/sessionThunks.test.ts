@@ -3,7 +3,7 @@ import { createTestPhone, flushPromises, MEMBER_LOGIN } from '../../test/createT
 import { selectFavorites, selectUser } from '../member/memberSelectors';
 import { toggleFavorite } from '../member/memberThunks';
 import { resumePendingAction, signIn, signOut } from './sessionThunks';
-import { dismissSignInPrompt } from './signInPromptSlice';
+import { dismissSignInPrompt, selectSignInPrompt } from './signInPromptSlice';
 
 const favoriteArtist = toggleFavorite({ targetType: 'artist', target: buildArtist() });
 
@@ -64,4 +64,28 @@ test('clears a token that an earlier install left in the keychain', async () => 
   await phone.launchStore();
 
   expect(phone.device.getState().sessionToken).toBeNull();
+});
+
+describe('with an expired session and a server that cannot be reached', () => {
+  let phone;
+  let store;
+
+  beforeEach(async () => {
+    phone = await createTestPhone({ user: {}, slices: { session: { isExpired: true } } });
+    phone.network.handleRequest = () => Promise.reject(new Error('Connection reset'));
+    store = await phone.launchStore();
+    store.dispatch(favoriteArtist);
+  });
+
+  test('queues a write without asking for a sign-in', () => {
+    expect(selectFavorites(store.getState())).toHaveLength(1);
+  });
+
+  test('asks for a sign-in once the server answers', async () => {
+    phone.network.handleRequest = phone.server.handleRequest;
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(selectSignInPrompt(store.getState()).isOpen).toBe(true);
+  });
 });

@@ -3,6 +3,7 @@ import type { AuthResult } from '../../services/api/types';
 import { clearMemberData } from '../appActions';
 import { selectIsOnline } from '../deviceSlice';
 import { selectHasValidSession, selectIsMember, selectUser } from '../member/memberSelectors';
+import { selectHasSyncFailed } from '../sync/syncSlice';
 import type { AppThunk } from '../types';
 import { discardQueuedWrites } from '../writeQueue/writeQueueSlice';
 import { startSession } from './sessionSlice';
@@ -18,7 +19,8 @@ export function requireMember(prompt: Required<SignInPrompt>): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     // Signing in again is impossible offline, so an expired session keeps queueing writes there.
-    const isMemberOffline = selectIsMember(state) && !selectIsOnline(state);
+    const isMemberOffline =
+      selectIsMember(state) && (!selectIsOnline(state) || selectHasSyncFailed(state));
     dispatch(
       selectHasValidSession(state) || isMemberOffline
         ? prompt.pendingAction
@@ -57,7 +59,7 @@ export function signIn(url: `/auth/${string}`, credentials: object): AppThunk<Pr
 /** Clears the member's data and queued writes at once, without waiting for the server. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, tokenStore }) => {
-    const token = await tokenStore.getToken();
+    const token = await tokenStore.getToken().catch(() => null);
     dispatch(discardQueuedWrites());
     dispatch(clearMemberData());
     await tokenStore.clearToken();

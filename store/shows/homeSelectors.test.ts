@@ -110,3 +110,14 @@ test('returns the same object after a minute tick', async () => {
 
   expect(selectHomeContent(store.getState())).toBe(content);
 });
+
+test('follows a change of time zone on the same date', async () => {
+  const times = { startAt: '2027-05-15T01:00:00.000Z', endAt: '2027-05-15T03:00:00.000Z' };
+  const store = await launchStore({ performances: [buildPerformance(times)] });
+  expect(selectHomeContent(store.getState()).todayShows).toEqual([]);
+
+  setTimeZone('America/New_York');
+  store.dispatch(setCurrentTime(Date.now()));
+
+  expect(selectHomeContent(store.getState()).todayShows).toHaveLength(1);
+});

@@ -11,7 +11,7 @@ import {
 import type { Album, Festival, NewsSummary, Performance } from '../../services/api/types';
 import { selectRecentAlbums } from '../albums/albumSelectors';
 import { selectNewsById, selectPerformancesById } from '../catalog/catalogSelectors';
-import { selectToday } from '../deviceSlice';
+import { selectToday, selectUtcOffsetMinutes } from '../deviceSlice';
 import { selectCityVenueIds } from './citySelectors';
 import { selectCurrentFestivals } from './festivalListSelectors';
 
@@ -33,7 +33,7 @@ interface HomeContent {
 
 // This runs at launch, so it narrows the catalog to seven days before it sorts anything.
 const selectHomeShows = createSelector(
-  [selectPerformancesById, selectCityVenueIds, selectToday],
+  [selectPerformancesById, selectCityVenueIds, selectToday, selectUtcOffsetMinutes],
   (performancesById, venueIds, today) => {
     const dateRange = { startDate: today, endDate: addDaysToDate(today, DAYS_AFTER_TODAY) };
     const shows = sortShows(

@@ -1,6 +1,8 @@
 import { delay } from 'es-toolkit';
 import { buildAlbum, buildArtist, TEST_NOW } from '../../test/builders';
 import { createTestPhone, flushPromises } from '../../test/createTestPhone';
+import { buildNamedSlot } from '../../test/festivalBuilders';
+import { launchWithPicks } from '../../test/festivalPhone';
 import { selectAlbumsById } from '../catalog/catalogSelectors';
 import { selectIsFavorite, selectUser } from '../member/memberSelectors';
 import { toggleFavorite } from '../member/memberThunks';
@@ -102,4 +104,51 @@ test('discards member data that arrives after sign-out', async () => {
   await jest.advanceTimersByTimeAsync(2500);
 
   expect(selectUser(store.getState())).toBeNull();
+});
+
+test('syncs the catalog although a member request fails', async () => {
+  phone.server.catalog.albums.push(buildAlbum({ id: 'album-2' }));
+  phone.network.handleRequest = request =>
+    request.path === '/favorites'
+      ? Promise.reject(new Error('Connection reset'))
+      : phone.server.handleRequest(request);
+
+  store.dispatch(requestSync());
+  await flushPromises();
+
+  expect(selectAlbumsById(store.getState())).toHaveProperty('album-2');
+});
+
+test('retries a failed sync at the next minute', async () => {
+  phone.network.handleRequest = () => Promise.reject(new Error('Connection reset'));
+  store.dispatch(requestSync());
+  await flushPromises();
+  phone.network.handleRequest = phone.server.handleRequest;
+  phone.server.catalog.albums.push(buildAlbum({ id: 'album-2' }));
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(selectAlbumsById(store.getState())).toHaveProperty('album-2');
+});
+
+test('syncs the catalog although the keychain is unreadable', async () => {
+  jest.spyOn(phone.services.tokenStore, 'getToken').mockRejectedValue(new Error('Cannot decrypt'));
+  phone.server.catalog.albums.push(buildAlbum({ id: 'album-2' }));
+
+  store.dispatch(requestSync());
+  await flushPromises();
+
+  expect(selectAlbumsById(store.getState())).toHaveProperty('album-2');
+});
+
+test('keeps reminders when a festival is republished between the two halves of a sync', async () => {
+  const festivalPhone = await launchWithPicks([buildNamedSlot('Gulls', '13:30-14:30')]);
+  const { network, server } = festivalPhone;
+  const scriptedResponses = [{ status: 200, body: { items: [], nextCursor: null } }];
+  network.handleRequest = request =>
+    (request.path === '/picks' && scriptedResponses.shift()) || server.handleRequest(request);
+
+  await festivalPhone.syncStore();
+
+  expect(festivalPhone.listScheduledNotifications()).toEqual(['Gulls 13:20']);
 });

@@ -1,52 +1,22 @@
 import { keyBy } from 'es-toolkit';
 import type { MemberData } from '../../domain/memberWrites';
 import { getApiFailure, isSessionExpired } from '../../services/api/apiError';
-import type { ApiClient } from '../../services/api/createApiClient';
 import { fetchAllPages } from '../../services/api/fetchAllPages';
-import type { Favorite, SyncPage, Ticket, TimetablePick, User } from '../../services/api/types';
-import { getCurrentInstant } from '../../services/system';
-import { selectSyncCheckpoint } from '../catalog/catalogSelectors';
-import { receiveSyncPages } from '../catalog/catalogSlice';
+import type { Favorite, Ticket, TimetablePick, User } from '../../services/api/types';
+import { selectSlotsById } from '../catalog/catalogSelectors';
 import { selectHasValidSession } from '../member/memberSelectors';
 import { receiveMemberData } from '../member/memberSlice';
 import { expireSession } from '../session/sessionSlice';
-import type { AppThunk } from '../types';
-import { requestSync } from './syncSlice';
+import type { AppThunk, RootState } from '../types';
+import { syncCatalog } from './syncCatalog';
+import { requestSync, setMemberSyncFailed } from './syncSlice';
 
-async function fetchSyncPage(api: ApiClient, cursor?: string): Promise<SyncPage> {
-  try {
-    return await api.sendRequest<SyncPage>({ url: '/catalog/changes', params: { cursor } });
-  } catch (error) {
-    if (cursor && getApiFailure(error).code === 'invalid_cursor') {
-      return fetchSyncPage(api);
-    }
-    throw error;
-  }
-}
-
-function syncCatalog(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, clock }) => {
-    let page = await fetchSyncPage(api, selectSyncCheckpoint(getState())?.cursor);
-    const pages = [page];
-    while (page.hasMore) {
-      page = await fetchSyncPage(api, page.cursor);
-      pages.push(page);
-    }
-    const syncedAt = getCurrentInstant(clock);
-    dispatch(
-      receiveSyncPages({
-        pages,
-        checkpoint: { cursor: page.cursor, window: page.window, syncedAt },
-      }),
-    );
-  };
-}
-
-/** Resolves to null without a valid session. */
+/** Resolves to null without a valid session, or if a request fails. */
 function fetchMemberData(): AppThunk<Promise<MemberData | null>> {
   return async (dispatch, getState, { api }) => {
-    const { session } = getState();
+    const { generation } = getState().session;
     if (!selectHasValidSession(getState())) {
+      dispatch(setMemberSyncFailed(false));
       return null;
     }
     try {
@@ -56,20 +26,29 @@ function fetchMemberData(): AppThunk<Promise<MemberData | null>> {
         fetchAllPages<TimetablePick>(api, '/picks'),
         fetchAllPages<Ticket>(api, '/tickets'),
       ]);
+      dispatch(setMemberSyncFailed(false));
       return {
         user,
+        isLoaded: true,
         favoritesByTargetId: keyBy(favorites, favorite => favorite.targetId),
         picksBySlotId: keyBy(picks, pick => pick.lineupSlotId),
         ticketsById: keyBy(tickets, ticket => ticket.id),
       };
     } catch (error) {
-      if (!isSessionExpired(getApiFailure(error))) {
-        throw error;
+      const isExpired = isSessionExpired(getApiFailure(error));
+      dispatch(setMemberSyncFailed(!isExpired));
+      if (isExpired) {
+        dispatch(expireSession(generation));
       }
-      dispatch(expireSession(session.generation));
       return null;
     }
   };
+}
+
+function omitsListedPick(fetchedData: MemberData, state: RootState): boolean {
+  return Object.keys(state.member.picksBySlotId).some(
+    slotId => !(slotId in fetchedData.picksBySlotId) && slotId in selectSlotsById(state),
+  );
 }
 
 /**
@@ -79,8 +58,12 @@ function fetchMemberData(): AppThunk<Promise<MemberData | null>> {
 export function runSync(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const confirmedData = getState().member;
-    const fetchedData = await dispatch(fetchMemberData());
+    let fetchedData = await dispatch(fetchMemberData());
     await dispatch(syncCatalog());
+    // Another phone removed the pick, or its festival was unpublished only during the first read.
+    if (fetchedData && omitsListedPick(fetchedData, getState())) {
+      fetchedData = await dispatch(fetchMemberData());
+    }
     if (fetchedData) {
       // After an acknowledged write or a sign-out in the meantime, fetchedData is out of date.
       dispatch(
