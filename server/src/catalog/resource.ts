@@ -19,6 +19,7 @@ export interface CatalogEntity {
 }
 
 export interface CatalogInput {
+  creationId?: string;
   updatedAt?: string;
 }
 

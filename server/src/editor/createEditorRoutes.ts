@@ -66,7 +66,9 @@ export function createEditorRoutes<Entity extends CatalogEntity, Input extends C
       response: schema,
       successStatus: 201,
       handle: ({ body }, dependencies) =>
-        writeCatalog(dependencies, write => createEntity(write, resource, randomUUID(), body)),
+        writeCatalog(dependencies, write =>
+          createEntity(write, resource, body.creationId ?? randomUUID(), body),
+        ),
     }),
     defineRoute({
       ...entityRoute,

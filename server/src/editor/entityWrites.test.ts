@@ -53,3 +53,12 @@ test('names a dependent once that refers to the artist twice', async () => {
 
   expect(response.body.message).toBe('This is used by “Slow Ferry”. Remove it there first.');
 });
+
+test('creates one entity for a repeated POST with the same creationId', async () => {
+  const creationId = crypto.randomUUID();
+  await createArtist(server, { creationId, name: 'Ada Fren' });
+
+  await createArtist(server, { creationId, name: 'Ada Fern' });
+
+  expect((await server.guest.get('/artists')).body.items).toMatchObject([{ name: 'Ada Fern' }]);
+});

@@ -23,12 +23,17 @@ async function markEntityChanged<Entity extends CatalogEntity, Input extends Cat
   return entity;
 }
 
+/** A retry after a lost response has the same `id`, and updates what the first attempt created. */
 export async function createEntity<Entity extends CatalogEntity, Input extends CatalogInput>(
   write: CatalogWrite,
   resource: CatalogResource<Entity, Input>,
   id: string,
   input: Input,
 ): Promise<Entity> {
+  const [existingEntity] = await findEntityReferences(write.transaction, [id], 'editor');
+  if (existingEntity) {
+    return updateEntity(write, resource, id, input);
+  }
   await resource.saveEntity(write, id, input);
   return markEntityChanged(write, resource, id);
 }

@@ -25,10 +25,10 @@ test('stores the feedback of a guest', async () => {
   ]);
 });
 
-test('treats a sender with an invalid token as a guest', async () => {
-  await postFeedback(server.createClient('revoked-token')).expect(204);
+test('asks a sender with an expired token to sign in, so that consent keeps its address', async () => {
+  const response = await postFeedback(server.createClient('revoked-token'));
 
-  expect(await fetchFeedback()).toMatchObject([{ userId: null }]);
+  expect(response).toMatchObject({ status: 401, body: { code: 'token_expired' } });
 });
 
 test('includes the address of a member who consents to contact', async () => {

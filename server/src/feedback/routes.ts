@@ -11,7 +11,7 @@ export const feedbackRoutes: Route[] = [
   defineRoute({
     method: 'post',
     path: '/feedback',
-    summary: 'Send feedback, as a member if the request has a valid session token',
+    summary: 'Send feedback, as a member if the request has a session token',
     permission: 'guest',
     body: feedbackInputSchema,
     handle: async ({ body, request, response }, dependencies) => {

@@ -83,6 +83,9 @@ export const catalogFields = {
 /** Input fields of every catalog entity. */
 export const catalogInputFields = {
   published: z.boolean().default(false),
+  creationId: idSchema
+    .optional()
+    .describe('A new random id for the entity. A repeated POST with it updates that entity.'),
   updatedAt: instantSchema
     .optional()
     .describe('The `updatedAt` that the editor loaded. An update with an older one returns 409.'),

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { isLineupSlotVisible } from '../catalog/visibility.ts';
 import type { Database } from '../database/connectDatabase.ts';
 import { applySelection, narrowSelection, type Selection } from '../database/selection.ts';
@@ -31,7 +31,13 @@ export function findVisiblePickRows(database: Database, selection: Selection): P
   );
 }
 
-/** Throws 422 unless the slot is a visible festival slot or already picked by `userId`. */
+/** A pick made offline can arrive while its festival is unpublished. It is stored, and suspended. */
+const wasLineupSlotVisible = sql`exists (
+  select from performance_snapshots as snapshots
+  where snapshots.performance_id = lineup_slots.performance_id
+    and snapshots.performance -> 'lineup' @> jsonb_build_array(jsonb_build_object('id', lineup_slots.id)))`;
+
+/** Throws 422 unless the slot is a festival slot that has been public, or is already picked. */
 export async function savePick(
   { database, getNow }: Dependencies,
   userId: string,
@@ -44,7 +50,7 @@ export async function savePick(
     .select({ festivalId: performances.festivalId })
     .from(lineupSlots)
     .innerJoin(performances, eq(performances.id, lineupSlots.performanceId))
-    .where(and(eq(lineupSlots.id, lineupSlotId), isLineupSlotVisible));
+    .where(and(eq(lineupSlots.id, lineupSlotId), or(isLineupSlotVisible, wasLineupSlotVisible)));
   if (!slot) {
     const message = 'That set is no longer on the lineup, so it wasn’t added to your timetable.';
     throw new HttpError(422, 'not_listed', message);

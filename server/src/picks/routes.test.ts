@@ -96,6 +96,15 @@ test('lists a pick again when its festival is republished', async () => {
   expect(await fetchSlotIds(member)).toEqual([slot.id]);
 });
 
+test('keeps a pick that arrives while its festival is unpublished', async () => {
+  await setPublished(server, 'festivals', festival, false);
+  await putPick(slot.id).expect(204);
+
+  await setPublished(server, 'festivals', festival, true);
+
+  expect(await fetchSlotIds(member)).toEqual([slot.id]);
+});
+
 test('accepts a replayed PUT after the festival is unpublished', async () => {
   await putPick(slot.id);
   await setPublished(server, 'festivals', festival, false);

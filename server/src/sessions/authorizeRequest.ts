@@ -22,13 +22,12 @@ export function getBearerToken(request: Request): string {
   return token;
 }
 
-/** Returns the session of a request to a guest route, if it has a valid bearer token. */
+/** Returns null for a request without a bearer token; throws 401 for one with an expired token. */
 export async function findOptionalSession(
   request: Request,
   dependencies: Dependencies,
-): Promise<Session | undefined> {
-  const token = findBearerToken(request);
-  return token ? findActiveSession(dependencies, token) : undefined;
+): Promise<Session | null> {
+  return authorizeRequest(request, findBearerToken(request) ? 'member' : 'guest', dependencies);
 }
 
 /** Returns the request's session, or null on a guest route. Throws 401 or 403. */
