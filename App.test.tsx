@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildAlbum } from './test/builders';
+import { delay } from 'es-toolkit';
+import { Linking } from 'react-native';
+import { buildAlbum, buildPerformance } from './test/builders';
 import { pressControl, renderApp } from './test/renderApp';
 
 describe('after a render error', () => {
@@ -34,4 +36,33 @@ test('shows the not-found screen for an unknown link', async () => {
   await renderApp('no/such/page');
 
   expect(screen.getByText('We can’t find that page')).toBeVisible();
+});
+
+test('opens a launch link that arrives slowly', async () => {
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockImplementationOnce(() => delay(300).then(() => 'sidestage://settings'));
+
+  await renderApp('');
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('applies the chosen appearance to native views', async () => {
+  const phone = await renderApp('settings');
+  const setAppearance = jest.spyOn(phone.services.system, 'setAppearance');
+
+  await pressControl(/Appearance/);
+  await pressControl('Light', 'radio');
+
+  expect(setAppearance).toHaveBeenLastCalledWith('light');
+});
+
+test('shows times on the phone’s 12-hour clock', async () => {
+  await renderApp('calendar', {
+    catalog: { performances: [buildPerformance()] },
+    deviceState: { regionalSettings: { uses24HourClock: false, firstWeekday: 1 } },
+  });
+
+  expect(screen.getByText('7:30 pm')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import { ThemeProvider } from 'styled-components/native';
 import { ErrorBoundary } from './components/states/ErrorBoundary';
 import { ToastHost } from './components/states/ToastHost';
 import { showErrorToast } from './components/states/toasts';
+import { configureTimeFormat } from './formatters/dates';
 import { ServicesContext, useServices } from './hooks/useServices';
 import { useAppDispatch, useAppSelector } from './hooks/useStore';
 import { AppNavigation } from './navigation/AppNavigation';
@@ -25,6 +26,7 @@ function ThemedApp(): ReactElement {
   const isLight = (appearance === 'system' ? systemAppearance : appearance) === 'light';
   const [isRestart, setIsRestart] = useState(false);
 
+  useEffect(() => system.setAppearance(appearance), [appearance, system]);
   useEffect(() => void system.hideLaunchScreen(), [system]);
 
   /** Damaged cached data can be what failed to render, so the catalog is fetched again. */
@@ -51,6 +53,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
   const [store, setStore] = useState<AppStore | null>(null);
 
   useEffect(() => {
+    configureTimeFormat(services.regionalSettings.uses24HourClock);
     const pendingStore = createStore(services, showErrorToast);
     void pendingStore.then(setStore);
     return () => void pendingStore.then(createdStore => createdStore.closeStore());

@@ -30,6 +30,13 @@ export default defineConfig({
   projects: [
     { name: 'checks', testMatch: '*.spec.ts', use: { timezoneId: 'UTC' } },
     { name: 'screenshots', testMatch: '*.screenshots.ts', use: { deviceScaleFactor: 1.5 } },
+    {
+      name: 'screenshots-320',
+      testMatch: '*.screenshots.ts',
+      // A story image has one size.
+      grepInvert: /Story image/,
+      use: { deviceScaleFactor: 1.5, viewport: { width: 320, height: 640 } },
+    },
     { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 600_000 },
   ],
 });

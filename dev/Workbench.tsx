@@ -1,5 +1,7 @@
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { mapKeys } from 'es-toolkit';
+import { useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import type { ReminderPermission } from '../services/reminderScheduler';
+import { darkTheme } from '../theme/themes';
 import type { FakeDevice } from './fakes/fakeDevice';
 
 const SWITCH_LABELS = {
@@ -7,12 +9,23 @@ const SWITCH_LABELS = {
   isCalendarAllowed: 'Calendar allowed',
   isInstagramInstalled: 'Instagram installed',
 };
-const PERMISSIONS: ReminderPermission[] = ['granted', 'notificationsDenied', 'exactAlarmsDenied'];
+const PERMISSION_LABELS: Record<ReminderPermission, string> = {
+  granted: 'Allowed',
+  notificationsDenied: 'Turned off',
+  exactAlarmsDenied: 'Allowed, no exact alarms',
+};
+const DESTINATION_LABELS = { instagram: 'Instagram', shareSheet: 'Share sheet' };
 const CLOCK_STEPS_MINUTES = { '+5 min': 5, '+1 hour': 60, '+1 day': 1440 };
 
-function Log({ title, lines }: { title: string; lines: string[] }): ReactElement {
+/** For public/workbench.css. */
+const COLOR_VARIABLES: Record<string, string> = mapKeys(
+  darkTheme.colors,
+  (_color, name) => `--${name}`,
+);
+
+function Log({ title, lines }: { title: string; lines: ReactNode[] }): ReactElement {
   return (
-    <section>
+    <section aria-label={title}>
       <h2>{title}</h2>
       {lines.length === 0 ? <p>None</p> : lines.map((line, index) => <p key={index}>{line}</p>)}
     </section>
@@ -25,50 +38,70 @@ function DevicePanel({ device }: { device: FakeDevice }): ReactElement {
 
   return (
     <aside>
-      <h2>Phone</h2>
-      {(Object.keys(SWITCH_LABELS) as (keyof typeof SWITCH_LABELS)[]).map(name => (
-        <label key={name}>
-          <input
-            type="checkbox"
-            checked={state[name]}
-            onChange={event => device.setState({ [name]: event.target.checked })}
-          />{' '}
-          {SWITCH_LABELS[name]}
+      <header>
+        <h1>Sidestage preview</h1>
+        <p className="note">These controls stand in for the phone’s own.</p>
+      </header>
+
+      <section>
+        <h2>Phone</h2>
+        {(Object.keys(SWITCH_LABELS) as (keyof typeof SWITCH_LABELS)[]).map(name => (
+          <label key={name}>
+            <input
+              type="checkbox"
+              checked={state[name]}
+              onChange={event => device.setState({ [name]: event.target.checked })}
+            />
+            {SWITCH_LABELS[name]}
+          </label>
+        ))}
+        <label>
+          Notifications
+          <select
+            value={state.reminderPermission}
+            onChange={event =>
+              device.setState({ reminderPermission: event.target.value as ReminderPermission })
+            }
+          >
+            {Object.entries(PERMISSION_LABELS).map(([permission, label]) => (
+              <option key={permission} value={permission}>
+                {label}
+              </option>
+            ))}
+          </select>
         </label>
-      ))}
-      <label>
-        Reminders{' '}
-        <select
-          value={state.reminderPermission}
-          onChange={event =>
-            device.setState({ reminderPermission: event.target.value as ReminderPermission })
-          }
-        >
-          {PERMISSIONS.map(permission => (
-            <option key={permission}>{permission}</option>
-          ))}
-        </select>
-      </label>
-      <button onClick={() => device.foregroundEvents.emit()}>Return to the app</button>
-
-      <h2>Clock</h2>
-      <p>{formatInstant(device.getNow())}</p>
-      {Object.entries(CLOCK_STEPS_MINUTES).map(([label, minutes]) => (
-        <button
-          key={label}
-          onClick={() => device.setState({ clockOffsetMs: state.clockOffsetMs + minutes * 60_000 })}
-        >
-          {label}
-        </button>
-      ))}
-      <button onClick={() => device.setState({ clockOffsetMs: 0 })}>Reset</button>
-
-      <h2>Delivered notifications</h2>
-      {state.deliveredNotifications.map(({ title, body, url }, index) => (
-        <p key={index}>
-          <button onClick={() => device.notificationPresses.emit(url)}>{title}</button> {body}
+        <button onClick={() => device.foregroundEvents.emit()}>Return to the app</button>
+        <p className="note">
+          As after using another app: Sidestage syncs and rereads its permissions.
         </p>
-      ))}
+      </section>
+
+      <section>
+        <h2>Clock</h2>
+        <p>{formatInstant(device.getNow())}</p>
+        <div className="row">
+          {Object.entries(CLOCK_STEPS_MINUTES).map(([label, minutes]) => (
+            <button
+              key={label}
+              onClick={() =>
+                device.setState({ clockOffsetMs: state.clockOffsetMs + minutes * 60_000 })
+              }
+            >
+              {label}
+            </button>
+          ))}
+          <button onClick={() => device.setState({ clockOffsetMs: 0 })}>Reset</button>
+        </div>
+      </section>
+
+      <Log
+        title="Delivered notifications"
+        lines={state.deliveredNotifications.map(({ title, body, url }) => (
+          <>
+            <button onClick={() => device.notificationPresses.emit(url)}>{title}</button> {body}
+          </>
+        ))}
+      />
       <Log
         title="Scheduled reminders"
         lines={state.scheduledNotifications.map(
@@ -81,7 +114,10 @@ function DevicePanel({ device }: { device: FakeDevice }): ReactElement {
           ({ startAt, title }) => `${formatInstant(startAt)}: ${title}`,
         )}
       />
-      <Log title="Shared stories" lines={state.sharedStories.map(story => story.destination)} />
+      <Log
+        title="Shared stories"
+        lines={state.sharedStories.map(story => DESTINATION_LABELS[story.destination])}
+      />
       <Log title="Opened in other apps" lines={state.openedUrls} />
     </aside>
   );
@@ -91,7 +127,7 @@ function DevicePanel({ device }: { device: FakeDevice }): ReactElement {
 export function Workbench(): ReactElement {
   const [device, setDevice] = useState<FakeDevice>();
   return (
-    <div className="workbench">
+    <div className="workbench" style={COLOR_VARIABLES}>
       <iframe
         title="Sidestage"
         src={window.location.href}

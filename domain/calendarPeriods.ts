@@ -1,29 +1,26 @@
 import {
   addMonths,
   addWeeks,
-  endOfISOWeek,
   endOfMonth,
+  endOfWeek,
   parseISO,
-  startOfISOWeek,
   startOfMonth,
+  startOfWeek,
+  type Day,
 } from 'date-fns';
 import { chunk } from 'es-toolkit';
 import { getLocalDate, listDates, type DateRange } from './dates';
 
-const PERIOD_FUNCTIONS = {
-  week: { getStart: startOfISOWeek, getEnd: endOfISOWeek, addPeriods: addWeeks },
-  month: { getStart: startOfMonth, getEnd: endOfMonth, addPeriods: addMonths },
-};
-
-/** How much of the calendar is visible. Weeks start on Monday. */
-export type CalendarPeriod = keyof typeof PERIOD_FUNCTIONS;
+/** How much of the calendar is visible. */
+export type CalendarPeriod = 'week' | 'month';
 
 /** Returns the week or month that contains `date`. */
-export function getPeriodRange(date: string, period: CalendarPeriod): DateRange {
-  const { getStart, getEnd } = PERIOD_FUNCTIONS[period];
+export function getPeriodRange(date: string, period: CalendarPeriod, firstWeekday: Day): DateRange {
+  const day = parseISO(date);
+  const weekOptions = { weekStartsOn: firstWeekday };
   return {
-    startDate: getLocalDate(getStart(parseISO(date))),
-    endDate: getLocalDate(getEnd(parseISO(date))),
+    startDate: getLocalDate(period === 'week' ? startOfWeek(day, weekOptions) : startOfMonth(day)),
+    endDate: getLocalDate(period === 'week' ? endOfWeek(day, weekOptions) : endOfMonth(day)),
   };
 }
 
@@ -32,14 +29,15 @@ export function addPeriodsToDate(
   period: CalendarPeriod,
   periodCount: number,
 ): string {
-  return getLocalDate(PERIOD_FUNCTIONS[period].addPeriods(parseISO(date), periodCount));
+  const addPeriods = period === 'week' ? addWeeks : addMonths;
+  return getLocalDate(addPeriods(parseISO(date), periodCount));
 }
 
 /** Returns the dates of each whole week that overlaps the range. */
-export function listWeeks({ startDate, endDate }: DateRange): string[][] {
+export function listWeeks({ startDate, endDate }: DateRange, firstWeekday: Day): string[][] {
   const dates = listDates({
-    startDate: getPeriodRange(startDate, 'week').startDate,
-    endDate: getPeriodRange(endDate, 'week').endDate,
+    startDate: getPeriodRange(startDate, 'week', firstWeekday).startDate,
+    endDate: getPeriodRange(endDate, 'week', firstWeekday).endDate,
   });
   return chunk(dates, 7);
 }

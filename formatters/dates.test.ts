@@ -1,4 +1,5 @@
 import {
+  configureTimeFormat,
   formatDateRange,
   formatEventDay,
   formatFullDate,
@@ -46,4 +47,25 @@ test.each([
   [65, '1 hr 5 min'],
 ])('formats %i minutes as %s', (minutes, expectedText) => {
   expect(formatMinutes(minutes)).toBe(expectedText);
+});
+
+test('writes both dates of a range when the locale has no day part', () => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'formatToParts')
+    .mockReturnValueOnce([{ type: 'month', value: '5月21日' }]);
+
+  expect(formatDateRange('2027-05-21', '2027-05-23')).toBe('21 May – 23 May');
+});
+
+describe('the 24-hour setting', () => {
+  afterEach(() => configureTimeFormat(null));
+
+  test.each([
+    [true, /^00:05$/],
+    [false, /^12:05\sam$/],
+  ])('when %s, formats five past midnight as %s', (uses24HourClock, expectedPattern) => {
+    configureTimeFormat(uses24HourClock);
+
+    expect(formatTime('2027-05-14T00:05:00.000Z')).toMatch(expectedPattern);
+  });
 });

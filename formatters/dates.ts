@@ -18,7 +18,23 @@ function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: string
   return date => getFormat().format(new Date(date));
 }
 
-const getTimeFormat = createLazyFormat({ timeStyle: 'short' });
+function getTimeOptions(uses24HourClock: boolean | null): Intl.DateTimeFormatOptions {
+  if (uses24HourClock === null) {
+    return { timeStyle: 'short' };
+  }
+  // Hermes on iOS ignores `hourCycle` beside `timeStyle`.
+  return uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+}
+
+let getTimeFormat = createLazyFormat(getTimeOptions(null));
+
+/** Applies the phone's 24-hour setting, which Hermes's Intl ignores, to `formatTime`. */
+export function configureTimeFormat(uses24HourClock: boolean | null): void {
+  getTimeFormat = createLazyFormat(getTimeOptions(uses24HourClock));
+}
+
 const getDayMonthFormat = createLazyFormat({ day: 'numeric', month: 'short' });
 
 /** `Fri` */
@@ -59,11 +75,12 @@ export function formatDateRange(startDate: string, endDate: string): string {
   if (startDate === endDate) {
     return formatDayMonth(startDate);
   }
-  if (startDate.slice(0, 7) !== endDate.slice(0, 7)) {
+  const parts = getDayMonthFormat().formatToParts(new Date(startDate));
+  // Hermes on iOS returns `5月21日` as a single `month` part.
+  if (startDate.slice(0, 7) !== endDate.slice(0, 7) || !parts.some(part => part.type === 'day')) {
     return `${formatDayMonth(startDate)} – ${formatDayMonth(endDate)}`;
   }
-  return getDayMonthFormat()
-    .formatToParts(new Date(startDate))
+  return parts
     .map(part =>
       part.type === 'day' ? `${getDayOfMonth(startDate)}–${getDayOfMonth(endDate)}` : part.value,
     )

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Icon, type IconName } from '../components/controls/Icon';
+import { useRegisterBottomBar } from '../components/layout/bottomBarPresence';
 import { useAppSelector } from '../hooks/useStore';
 import { NewAlbumsScreen } from '../screens/albums/NewAlbumsScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
@@ -29,6 +30,7 @@ export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const unseenAlbumCount = useAppSelector(state => selectUnseenAlbumIds(state).length);
+  useRegisterBottomBar();
   const labelStyle = {
     fontFamily: TEXT_VARIANTS.badge.fontFamily,
     fontWeight: 'normal',
@@ -43,6 +45,7 @@ export function TabNavigator(): ReactElement {
           <Icon name={TAB_ICONS[route.name]} color={focused ? 'accent' : 'textSecondary'} />
         ),
         tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { ...labelStyle, lineHeight: 14 },
         tabBarBadgeStyle: {
           ...labelStyle,

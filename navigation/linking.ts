@@ -1,9 +1,12 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { DEEP_LINK_PREFIX } from '../domain/deepLinks';
 import type { RootStackParams } from './routeParams';
 
 export const linking: LinkingOptions<RootStackParams> = {
   prefixes: [DEEP_LINK_PREFIX],
+  // The default drops a launch link that takes more than 150 ms to arrive.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -7,7 +7,14 @@ import type { ImagePicker } from './imagePicker';
 import type { PushGateway } from './pushGateway';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { StorySharer } from './storySharer';
-import type { Clock, KeyValueStorage, Subscribe, SystemActions, TokenStore } from './system';
+import type {
+  Clock,
+  KeyValueStorage,
+  RegionalSettings,
+  Subscribe,
+  SystemActions,
+  TokenStore,
+} from './system';
 import type { WebViewProps } from './webView';
 import type { WidgetWriter } from './widgetWriter';
 
@@ -23,6 +30,7 @@ export interface AppServices {
   onConnectivityChange: Subscribe<boolean>;
   onForeground: Subscribe;
   pushGateway: PushGateway;
+  regionalSettings: RegionalSettings;
   reminderScheduler: ReminderScheduler;
   storage: KeyValueStorage;
   storySharer: StorySharer;

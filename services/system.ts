@@ -1,3 +1,5 @@
+import type { Day } from 'date-fns';
+
 export type Unsubscribe = () => void;
 export type Subscribe<Event = void> = (listener: (event: Event) => void) => Unsubscribe;
 
@@ -26,6 +28,14 @@ export function getCurrentInstant(clock: Clock): string {
   return new Date(clock.getNow()).toISOString();
 }
 
+/** The phone's own choices, which can differ from its locale's. Read once, at launch. */
+export interface RegionalSettings {
+  /** Null leaves it to the locale. */
+  uses24HourClock: boolean | null;
+  /** 0 is Sunday. */
+  firstWeekday: Day;
+}
+
 export interface SystemActions {
   copyText: (text: string) => Promise<void>;
   hideLaunchScreen: () => Promise<void>;
@@ -34,4 +44,6 @@ export interface SystemActions {
   openUrl: (url: string) => Promise<void>;
   /** Downloads `urls` to the image cache. Never rejects. */
   prefetchImages: (urls: string[]) => Promise<void>;
+  /** Themes native views: system bars, scroll indicators, pickers and the share sheet. */
+  setAppearance: (appearance: 'dark' | 'light' | 'system') => void;
 }

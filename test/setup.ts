@@ -1,6 +1,11 @@
 import '@shopify/flash-list/jestSetup';
 import { TEST_NOW } from './builders';
 
+// The preset's mock never calls `onDismiss`.
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: jest.requireActual('./MockModal').MockModal,
+}));
+
 // Every test runs on an en-GB phone in UTC, with fake timers that start at TEST_NOW.
 
 Intl.DateTimeFormat = class extends Intl.DateTimeFormat {

@@ -17,13 +17,14 @@ export function AppText({
   variant = 'body',
   color = 'textPrimary',
   align,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

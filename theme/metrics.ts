@@ -5,8 +5,13 @@ export const MIN_TARGET_SIZE = 44;
 export const HEADER_HEIGHT = 56;
 export const RADIUS = { control: 4, card: 8, sheet: 16 };
 export const MOTION_DURATION_MS = 200;
+export const DISABLED_OPACITY = 0.45;
+
+/** The largest text scale that fits where space is fixed: on artwork, in bars, in one-line rows. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;
 
 export const ARTWORK_SHADOW = '0 12px 32px rgba(0, 0, 0, 0.35)';
+export const TOAST_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.3)';
 
 export const TEXT_VARIANTS = {
   display: {

@@ -1,10 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import type { Album } from '../../services/api/types';
 import { AppText } from '../../theme/AppText';
 import { Row } from '../../theme/primitives';
 import { Artwork } from '../artwork/Artwork';
 import { Badge } from '../controls/Badge';
+import { IsOnArtworkContext } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { UnseenDot } from '../controls/UnseenDot';
 import { useAlbumSummary } from './useAlbumSummary';
@@ -22,27 +24,30 @@ export const AlbumTile = memo(function AlbumTile({
   isArtistKnown,
 }: AlbumTileProps): ReactElement {
   const { artistNames, releaseLine, liveLabel, openAlbum } = useAlbumSummary(album);
+  const maxLineCount = useIsTextEnlarged() ? 2 : 1;
   return (
     <Touchable onPress={openAlbum}>
       <Artwork id={album.id} name={album.title} imageUrl={album.coverUrl}>
         {liveLabel && !isArtistKnown ? (
           <BadgeCorner>
-            <Badge label={liveLabel} icon="microphone-variant" tone="scrim" />
+            <IsOnArtworkContext value>
+              <Badge label={liveLabel} icon="microphone-variant" tone="scrim" />
+            </IsOnArtworkContext>
           </BadgeCorner>
         ) : null}
       </Artwork>
       <TitleRow $gap={4}>
         {isUnseen && <UnseenDot label="New" />}
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={maxLineCount}>
           {album.title}
         </AppText>
       </TitleRow>
       {!isArtistKnown && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
           {artistNames}
         </AppText>
       )}
-      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+      <AppText variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
         {releaseLine}
       </AppText>
     </Touchable>

@@ -27,7 +27,7 @@ export const ArtistRow = memo(function ArtistRow({
         />
       }
       title={artist.name}
-      subtitle={joinDetails(artist.genre, showCount > 0 && formatCount(showCount, 'upcoming show'))}
+      subtitle={joinDetails(artist.genre, showCount > 0 && formatCount(showCount, 'show'))}
       trailing={<FavoriteButton targetType="artist" target={artist} />}
       onPress={() => navigation.navigate('Artist', { artistId: artist.id })}
     />

@@ -23,6 +23,8 @@ interface ArtworkProps extends ArtworkSubject, PropsWithChildren {
   shape?: keyof typeof BORDER_RADII;
   imageSize?: ImageSize;
   blurRadius?: number;
+  /** Whether the fallback tile shows initials. */
+  hasInitials?: boolean;
   style?: StyleProp<ViewStyle>;
   /** A stable callback: false while an image loads, true once it or the fallback is displayed. */
   onSettledChange?: (isSettled: boolean) => void;
@@ -40,6 +42,7 @@ export function Artwork({
   shape = 'rounded',
   imageSize = 'list',
   blurRadius,
+  hasInitials,
   style,
   onSettledChange,
   children,
@@ -77,7 +80,10 @@ export function Artwork({
           onError={() => setFailures({ isOnline, urls: [...failedUrls, url] })}
         />
       ) : (
-        <FallbackTile id={id} name={blurRadius ? null : name} />
+        <FallbackTile id={id} name={blurRadius ? null : name} hasInitials={hasInitials} />
+      )}
+      {shape !== 'square' && (
+        <Outline style={[StyleSheet.absoluteFill, { borderRadius: BORDER_RADII[shape] }]} />
       )}
       {children}
     </Frame>
@@ -87,4 +93,9 @@ export function Artwork({
 const Frame = styled.View`
   overflow: hidden;
   background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+/** Keeps the shape of an image whose edge has the background's color. */
+const Outline = styled.View`
+  border: ${StyleSheet.hairlineWidth}px solid ${({ theme }) => theme.colors.divider};
 `;

@@ -7,8 +7,15 @@ import { getFallbackColors } from '../../theme/themes';
 
 const GROOVE_RADII = [14, 30, 46, 62, 78];
 
-/** The initials of `name` over record grooves, in colors derived from `id`. Null shows color alone. */
-export function FallbackTile({ id, name }: { id: string; name: string | null }): ReactElement {
+interface FallbackTileProps {
+  id: string;
+  /** Null shows color alone. */
+  name: string | null;
+  hasInitials?: boolean;
+}
+
+/** The initials of `name` over record grooves, in colors derived from `id`. */
+export function FallbackTile({ id, name, hasInitials = true }: FallbackTileProps): ReactElement {
   const colors = getFallbackColors(id);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
@@ -25,15 +32,17 @@ export function FallbackTile({ id, name }: { id: string; name: string | null }):
               strokeWidth={7}
             />
           ))}
-          <Text
-            transform="translate(50, 62)"
-            textAnchor="middle"
-            fontSize={36}
-            fontFamily={TEXT_VARIANTS.display.fontFamily}
-            fill={colors.foreground}
-          >
-            {formatInitials(name)}
-          </Text>
+          {hasInitials && (
+            <Text
+              transform="translate(50, 62)"
+              textAnchor="middle"
+              fontSize={36}
+              fontFamily={TEXT_VARIANTS.display.fontFamily}
+              fill={colors.foreground}
+            >
+              {formatInitials(name)}
+            </Text>
+          )}
         </Svg>
       )}
     </View>

@@ -10,10 +10,17 @@ import { Gradient } from './Gradient';
 interface HeroArtworkProps extends ArtworkSubject {
   height: number;
   blurRadius?: number;
+  /** For a hero that is tall enough for fallback initials to clear the header and the title. */
+  hasInitials?: boolean;
 }
 
 /** Full-width artwork at the top of a detail screen: dark behind the status bar, fading out below. */
-export function HeroArtwork({ height, blurRadius, ...subject }: HeroArtworkProps): ReactElement {
+export function HeroArtwork({
+  height,
+  blurRadius,
+  hasInitials = false,
+  ...subject
+}: HeroArtworkProps): ReactElement {
   const { colors } = useTheme();
   const { width } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
@@ -25,6 +32,7 @@ export function HeroArtwork({ height, blurRadius, ...subject }: HeroArtworkProps
         aspectRatio={width / height}
         imageSize={blurRadius ? 'list' : 'detail'}
         blurRadius={blurRadius}
+        hasInitials={hasInitials}
       />
       <Gradient
         edge="top"

@@ -15,7 +15,7 @@ export function ProfileHero({
 }: ArtworkSubject & { overline: string }): ReactElement {
   return (
     <>
-      <HeroArtwork {...subject} height={PROFILE_HERO_HEIGHT} />
+      <HeroArtwork {...subject} hasInitials height={PROFILE_HERO_HEIGHT} />
       <Heading>
         {overline ? (
           <AppText variant="label" color="textSecondary">

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../theme/AppText';
-import { RADIUS } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE, RADIUS } from '../../theme/metrics';
 import { Row } from '../../theme/primitives';
 import type { ColorName } from '../../theme/themes';
 import { Icon, type IconName } from './Icon';
+import { IsOnArtworkContext } from './IconButton';
 
 const TONES = {
   neutral: { background: 'surfaceRaised', text: 'textPrimary' },
@@ -22,10 +23,11 @@ export interface BadgeProps {
 
 export function Badge({ label, icon, tone = 'neutral' }: BadgeProps): ReactElement {
   const { background, text } = TONES[tone];
+  const maxFontScale = use(IsOnArtworkContext) ? COMPACT_MAX_FONT_SCALE : undefined;
   return (
     <Container $gap={4} $background={background}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <AppText variant="badge" color={text}>
+      <AppText variant="badge" color={text} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </AppText>
     </Container>

@@ -5,7 +5,7 @@ import type { ColorName } from '../../theme/themes';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-/** True where icon buttons lie on artwork and need a disc behind them. */
+/** True on artwork, where icon buttons need a disc behind them and badges must stay small. */
 export const IsOnArtworkContext = createContext(false);
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {

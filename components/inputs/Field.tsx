@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import styled, { css } from 'styled-components/native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../../theme/AppText';
 import { RADIUS } from '../../theme/metrics';
 import { Column } from '../../theme/primitives';
@@ -19,6 +20,7 @@ export function Field({
   hint,
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column $gap={4}>
       <AppText variant="label" color="textSecondary">

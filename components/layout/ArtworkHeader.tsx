@@ -49,7 +49,9 @@ export function ArtworkHeader({
       <SolidBackground style={[StyleSheet.absoluteFill, { opacity }]} />
       <ThemeProvider theme={isSolid ? theme : darkTheme}>
         <IsOnArtworkContext value={!isSolid}>
-          <StackHeader title={isSolid ? title : undefined}>{children}</StackHeader>
+          <StackHeader title={isSolid ? title : undefined} hasDivider={false}>
+            {children}
+          </StackHeader>
         </IsOnArtworkContext>
       </ThemeProvider>
     </Overlay>

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { SCREEN_MARGIN } from '../../theme/metrics';
+import { useRegisterBottomBar } from './bottomBarPresence';
 
 /** Holds a screen's main action above the home bar. */
 export function BottomBar({ children }: PropsWithChildren): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  useRegisterBottomBar();
   return <Bar style={{ paddingBottom: Math.max(bottom, 12) }}>{children}</Bar>;
 }
 

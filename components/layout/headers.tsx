@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AppText } from '../../theme/AppText';
 import { HEADER_HEIGHT, SCREEN_MARGIN } from '../../theme/metrics';
-import { Fill, Row } from '../../theme/primitives';
+import { Divider, Fill, Row } from '../../theme/primitives';
 import { IconButton } from '../controls/IconButton';
 
 /** Icon buttons have their own padding, so the bar's is less than the screen margin. */
@@ -38,23 +38,39 @@ export function TabHeader({
   );
 }
 
+interface StackHeaderProps extends PropsWithChildren {
+  title?: string;
+  /** The line that content scrolls under. Turn it off above fixed controls that have their own. */
+  hasDivider?: boolean;
+}
+
 /** The header of a pushed screen. `children` are its icon buttons. */
 export function StackHeader({
   title,
+  hasDivider = Boolean(title),
   children,
-}: PropsWithChildren<{ title?: string }>): ReactElement {
+}: StackHeaderProps): ReactElement {
   return (
-    <HeaderBar>
-      <BackButton />
-      <Title>
-        {title ? (
-          <AppText role="heading" variant="heading" numberOfLines={1}>
-            {title}
-          </AppText>
-        ) : null}
-      </Title>
-      <Row $gap={4}>{children}</Row>
-    </HeaderBar>
+    <>
+      <HeaderBar>
+        <BackButton />
+        <Title>
+          {title ? (
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.75}
+            >
+              {title}
+            </AppText>
+          ) : null}
+        </Title>
+        <Row $gap={4}>{children}</Row>
+      </HeaderBar>
+      {hasDivider && <Divider />}
+    </>
   );
 }
 

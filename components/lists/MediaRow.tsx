@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import { AppText } from '../../theme/AppText';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { Fill, Row, WrappingRow } from '../../theme/primitives';
@@ -27,21 +28,22 @@ export function MediaRow({
   trailing,
   onPress,
 }: MediaRowProps): ReactElement {
+  const isTextEnlarged = useIsTextEnlarged();
   return (
     <Container>
-      <Target onPress={onPress}>
+      <Target style={{ alignItems: isTextEnlarged ? 'flex-start' : 'center' }} onPress={onPress}>
         {artwork}
         <Fill>
           {overline ? <WrappingRow $gap={8}>{overline}</WrappingRow> : null}
           <AppText
             variant="bodyStrong"
-            numberOfLines={2}
+            numberOfLines={isTextEnlarged ? 4 : 2}
             style={isStruckThrough && { textDecorationLine: 'line-through' }}
           >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            <AppText variant="caption" color="textSecondary" numberOfLines={isTextEnlarged ? 2 : 1}>
               {subtitle}
             </AppText>
           ) : null}
@@ -59,7 +61,6 @@ const Container = styled(Row)`
 const Target = styled(Touchable)`
   flex: 1;
   flex-direction: row;
-  align-items: center;
   gap: 12px;
   padding: 8px 4px 8px ${SCREEN_MARGIN}px;
 `;

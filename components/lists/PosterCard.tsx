@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import { AppText } from '../../theme/AppText';
 import { WrappingRow } from '../../theme/primitives';
 import { Artwork, type ArtworkSubject } from '../artwork/Artwork';
+import { IsOnArtworkContext } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 
 export const WIDE_POSTER_ASPECT_RATIO = 2.1;
@@ -34,6 +36,7 @@ export function PosterCard({
   isStruckThrough = false,
   onPress,
 }: PosterCardProps): ReactElement {
+  const lineCountFactor = useIsTextEnlarged() ? 2 : 1;
   return (
     <Touchable onPress={onPress}>
       <Artwork
@@ -42,19 +45,21 @@ export function PosterCard({
         imageSize="detail"
         style={[styles.artwork, isDimmed && styles.dimmed]}
       />
-      <BadgeCorner $gap={4}>{badges}</BadgeCorner>
+      <BadgeCorner $gap={4}>
+        <IsOnArtworkContext value>{badges}</IsOnArtworkContext>
+      </BadgeCorner>
       <AppText variant="captionStrong" color={isDimmed ? 'textSecondary' : 'accent'}>
         {overline}
       </AppText>
       <AppText
         variant="heading"
         color={isDimmed ? 'textSecondary' : 'textPrimary'}
-        numberOfLines={maxTitleLineCount}
-        style={isStruckThrough && styles.struckThrough}
+        numberOfLines={maxTitleLineCount * lineCountFactor}
+        style={[styles.title, isStruckThrough && styles.struckThrough]}
       >
         {subject.name}
       </AppText>
-      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+      <AppText variant="caption" color="textSecondary" numberOfLines={lineCountFactor}>
         {subtitle}
       </AppText>
     </Touchable>
@@ -71,5 +76,6 @@ const BadgeCorner = styled(WrappingRow)`
 const styles = StyleSheet.create({
   artwork: { marginBottom: 10 },
   dimmed: { opacity: 0.35 },
+  title: { paddingRight: 8 },
   struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -29,7 +29,7 @@ export function SectionHeader({
           {note}
         </AppText>
       ) : null}
-      {action && <TextButton {...action} />}
+      {action && <ActionButton {...action} />}
     </Container>
   );
 }
@@ -38,4 +38,8 @@ const Container = styled(Row)<{ $isFirst: boolean }>`
   min-height: ${MIN_TARGET_SIZE}px;
   justify-content: space-between;
   margin: ${({ $isFirst }) => ($isFirst ? 0 : 16)}px ${SCREEN_MARGIN}px 4px;
+`;
+
+const ActionButton = styled(TextButton)`
+  justify-content: flex-end;
 `;

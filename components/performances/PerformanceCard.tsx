@@ -17,7 +17,7 @@ import { usePerformanceSummary } from './usePerformanceSummary';
 
 interface PerformanceCardProps {
   performance: Performance;
-  /** For a strip of one day: omits the date, adds the type, and keeps the title to one line. */
+  /** For a strip of one day: omits the date and adds the type. */
   isDayKnown?: boolean;
   aspectRatio?: number;
 }
@@ -48,7 +48,6 @@ export const PerformanceCard = memo(function PerformanceCard({
           : formatShowStart(performance, today)
       }
       subtitle={joinDetails(venueName, formatFirstPrice(priceText))}
-      maxTitleLineCount={isDayKnown ? 1 : 2}
       isDimmed={!canAttend}
       isStruckThrough={status === 'cancelled'}
       onPress={openPerformance}

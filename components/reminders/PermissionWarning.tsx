@@ -20,9 +20,9 @@ export function PermissionWarning(): ReactElement | null {
 
   return (
     <SpacedWarningCard
+      icon="bell-off-outline"
       {...PERMISSION_EXPLANATIONS[deniedPermission]}
       action={{
-        icon: 'cog-outline',
         label: 'Open settings',
         onPress: () => void dispatch(openReminderSettings()),
       }}

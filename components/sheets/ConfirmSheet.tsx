@@ -7,15 +7,17 @@ import { Sheet, type SheetProps } from './Sheet';
 interface ConfirmSheetProps extends SheetProps {
   message: string;
   confirmLabel: string;
+  confirmColor?: 'error' | 'accent';
   cancelLabel?: string;
   isBusy?: boolean;
   onConfirm: () => void;
 }
 
-/** Asks before a destructive action. */
+/** Asks before an action, by default a destructive one. */
 export function ConfirmSheet({
   message,
   confirmLabel,
+  confirmColor = 'error',
   cancelLabel = 'Cancel',
   isBusy,
   onConfirm,
@@ -26,7 +28,12 @@ export function ConfirmSheet({
       <Column $gap={24}>
         <AppText color="textSecondary">{message}</AppText>
         <Column $gap={8}>
-          <FilledButton label={confirmLabel} color="error" isBusy={isBusy} onPress={onConfirm} />
+          <FilledButton
+            label={confirmLabel}
+            color={confirmColor}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
           <OutlineButton label={cancelLabel} color="outline" onPress={sheetProps.onClose} />
         </Column>
       </Column>

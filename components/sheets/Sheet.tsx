@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -9,6 +10,7 @@ import { RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
 import { Fill, Row } from '../../theme/primitives';
 import { IconButton } from '../controls/IconButton';
 import { ToastHost } from '../states/ToastHost';
+import { useSheetQueue } from './useSheetQueue';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -16,7 +18,7 @@ export interface SheetProps {
   subtitle?: string;
   /** The user asked to close: by the button, the backdrop or Android's back. */
   onClose: () => void;
-  /** The closing animation ended. Open another sheet only from here. */
+  /** The native modal is dismissed. Open a system picker or leave the screen only from here. */
   onHidden?: () => void;
 }
 
@@ -37,9 +39,27 @@ export function Sheet({
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
   const duration = useMotionDuration();
+  // iOS presents nothing from a covered screen, so its sheet would block the queue.
+  const isScreenFocused = useIsFocused();
+  const { isPresented, reportDismissal } = useSheetQueue(isVisible && isScreenFocused);
+
+  function handleDismissal(): void {
+    reportDismissal();
+    if (!isVisible) {
+      onHidden?.();
+    }
+  }
+
+  // On iOS `onModalHide` precedes the native dismissal. Android has no `onDismiss`.
+  const dismissalProps =
+    Platform.OS === 'ios' ? { onDismiss: handleDismissal } : { onModalHide: handleDismissal };
+
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isPresented}
+      // A natively driven slide can disable presses on Android:
+      // https://github.com/react-native-modal/react-native-modal/issues/737
+      useNativeDriverForBackdrop
       statusBarTranslucent
       deviceHeight={height}
       animationInTiming={duration}
@@ -49,8 +69,8 @@ export function Sheet({
       onBackButtonPress={onClose}
       customBackdrop={<Backdrop aria-hidden tabIndex={-1} onPress={onClose} />}
       backdropOpacity={1}
-      onModalHide={onHidden}
       style={styles.modal}
+      {...dismissalProps}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -86,7 +106,7 @@ export function Sheet({
         </Panel>
       </KeyboardAvoidingView>
       {/* A modal covers the root's toasts. */}
-      {isVisible && <ToastHost />}
+      {isPresented && <ToastHost />}
     </Modal>
   );
 }

@@ -1,28 +1,40 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import styled from 'styled-components/native';
+import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 import { AppText } from '../../theme/AppText';
-import { HEADER_HEIGHT, RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
+import { RADIUS, SCREEN_MARGIN, TOAST_SHADOW } from '../../theme/metrics';
 import { Row } from '../../theme/primitives';
+import { darkTheme, lightTheme } from '../../theme/themes';
 import { TextButton, type ButtonAction } from '../controls/buttons';
 import { Icon } from '../controls/Icon';
+import { useHasBottomBar } from '../layout/bottomBarPresence';
 
 /** Clears the tab bar and a screen's bottom bar. */
-const BOTTOM_OFFSET = HEADER_HEIGHT + 24;
+const BOTTOM_BAR_CLEARANCE = 64;
 
-function renderToast({
+type ToastCardProps = ToastConfigParams<{ action?: ButtonAction }>;
+
+function ToastCard({
   type,
+  position,
   text1,
   props: { action },
   isVisible,
-}: ToastConfigParams<{ action?: ButtonAction }>): ReactElement | null {
+}: ToastCardProps): ReactElement | null {
+  // A toast can outlive its screen, and the library reads `bottomOffset` only once.
+  const isAboveBar = useHasBottomBar() && position === 'bottom';
   if (!text1) {
     return null;
   }
   const isError = type === 'error';
   return (
-    <Container role="alert" aria-hidden={!isVisible} $gap={12}>
+    <Container
+      role="alert"
+      aria-hidden={!isVisible}
+      $gap={12}
+      style={{ marginBottom: isAboveBar ? BOTTOM_BAR_CLEARANCE : 0, boxShadow: TOAST_SHADOW }}
+    >
       <Icon
         name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
         size={20}
@@ -42,17 +54,25 @@ function renderToast({
   );
 }
 
+function renderToast(props: ToastCardProps): ReactElement {
+  return <ToastCard {...props} />;
+}
+
 const TOAST_RENDERERS = { success: renderToast, error: renderToast };
 
+/** Toasts use the opposite theme, which sets them apart from cards. */
 export function ToastHost({ position = 'top' }: { position?: 'top' | 'bottom' }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const { isDark } = useTheme();
   return (
-    <Toast
-      config={TOAST_RENDERERS}
-      position={position}
-      topOffset={top + 8}
-      bottomOffset={bottom + BOTTOM_OFFSET}
-    />
+    <ThemeProvider theme={isDark ? lightTheme : darkTheme}>
+      <Toast
+        config={TOAST_RENDERERS}
+        position={position}
+        topOffset={top + 8}
+        bottomOffset={bottom + SCREEN_MARGIN}
+      />
+    </ThemeProvider>
   );
 }
 
@@ -60,9 +80,8 @@ const Container = styled(Row)`
   align-self: stretch;
   margin: 0 ${SCREEN_MARGIN}px;
   padding: 2px 14px;
-  border: 1px solid ${({ theme }) => theme.colors.outline};
   border-radius: ${RADIUS.card}px;
-  background-color: ${({ theme }) => theme.colors.surfaceRaised};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 const Message = styled(AppText)`

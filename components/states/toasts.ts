@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { ButtonAction } from '../controls/buttons';
 
@@ -13,6 +13,8 @@ function displayToast(type: 'success' | 'error', message: string, action?: Butto
       type,
       text1: message,
       props: { action },
+      // The library avoids the keyboard only on iOS.
+      position: Keyboard.isVisible() ? 'top' : undefined,
       visibilityTime: action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS,
     });
   }, 0);

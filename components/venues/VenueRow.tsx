@@ -12,7 +12,7 @@ export const VenueRow = memo(function VenueRow({ venue }: { venue: Venue }): Rea
     <MediaRow
       artwork={<Artwork id={venue.id} name={venue.name} imageUrl={venue.photoUrl} width={56} />}
       title={venue.name}
-      subtitle={joinDetails(venue.addressText, venue.city)}
+      subtitle={joinDetails(venue.city, venue.addressText)}
       trailing={<FavoriteButton targetType="venue" target={venue} />}
       onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
     />

@@ -54,6 +54,7 @@ export function createFakeServices({
     onConnectivityChange: createFakeConnectivitySubscription(device),
     onForeground: device.foregroundEvents.subscribe,
     pushGateway: createFakePushGateway(device, api),
+    regionalSettings: device.getState().regionalSettings,
     reminderScheduler: createFakeReminderScheduler(device, clock),
     storage: createFakeStorage(storageEntries),
     storySharer: createFakeStorySharer(device),

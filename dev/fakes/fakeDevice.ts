@@ -1,7 +1,7 @@
 import type { CalendarEvent } from '../../services/deviceCalendar';
 import type { PushMessage } from '../../services/pushGateway';
 import type { ReminderPermission, ScheduledNotification } from '../../services/reminderScheduler';
-import type { Subscribe } from '../../services/system';
+import type { RegionalSettings, Subscribe } from '../../services/system';
 
 interface DeliveredNotification {
   id: string;
@@ -17,6 +17,7 @@ export interface FakeDeviceState {
   reminderPermission: ReminderPermission;
   isCalendarAllowed: boolean;
   isInstagramInstalled: boolean;
+  regionalSettings: RegionalSettings;
 
   sessionToken: string | null;
   pushToken: string | null;
@@ -50,6 +51,7 @@ const DEFAULT_STATE: FakeDeviceState = {
   reminderPermission: 'granted',
   isCalendarAllowed: true,
   isInstagramInstalled: true,
+  regionalSettings: { uses24HourClock: null, firstWeekday: 1 },
   sessionToken: null,
   pushToken: null,
   scheduledNotifications: [],

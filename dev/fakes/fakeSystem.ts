@@ -1,5 +1,5 @@
 import { isSameMinute } from 'date-fns';
-import { asyncNoop } from 'es-toolkit';
+import { asyncNoop, noop } from 'es-toolkit';
 import type {
   Clock,
   KeyValueStorage,
@@ -75,5 +75,6 @@ export function createFakeSystemActions(device: FakeDevice): SystemActions {
     openAppSettings: wrapInPromise(() => recordOpenedUrl(device, 'app-settings:')),
     openUrl: wrapInPromise(url => recordOpenedUrl(device, url)),
     prefetchImages: asyncNoop,
+    setAppearance: noop,
   };
 }

@@ -29,43 +29,8 @@
         display: flex !important;
         visibility: hidden;
       }
-      .workbench {
-        flex: 1;
-        display: flex;
-        gap: 32px;
-        align-items: center;
-        justify-content: center;
-        background: #2a2d2f;
-        color: #f5f7f7;
-        font:
-          14px/1.5 system-ui,
-          sans-serif;
-      }
-      .workbench iframe {
-        width: 390px;
-        height: min(844px, 96vh);
-        border: 0;
-        border-radius: 40px;
-      }
-      .workbench aside {
-        width: 340px;
-        max-height: 96vh;
-        overflow: auto;
-        overflow-wrap: anywhere;
-      }
-      .workbench label {
-        display: block;
-      }
-      .workbench h2 {
-        margin: 16px 0 4px;
-        font-size: 12px;
-        text-transform: uppercase;
-        color: #9ca6a7;
-      }
-      .workbench p {
-        margin: 4px 0;
-      }
     </style>
+    <link rel="stylesheet" href="/workbench.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -5,10 +5,6 @@ import { connectBackend, withBackend } from './backend';
 import { test as baseTest, expect } from './fixtures';
 import { createPhone, getClockState } from './phone';
 
-const VIEWPORTS = [
-  { width: 320, height: 640 },
-  { width: 390, height: 844 },
-];
 const ANIMATION_TIMEOUT_MS = 400;
 
 /** Every screenshot is taken at 18:45 today. */
@@ -75,24 +71,17 @@ export const test = baseTest.extend({
       return entity;
     }),
 
-  /** Saves the current screen in both themes at both widths, as screenshots/NAME.THEME.WIDTH.png. */
+  /** Saves the current screen in both themes, as screenshots/NAME.THEME.WIDTH.png. */
   captureScreen: ({ page }, provide) =>
     provide(async name => {
-      for (const viewport of VIEWPORTS) {
-        await page.setViewportSize(viewport);
-        for (const colorScheme of ['light', 'dark']) {
-          await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-          await page.screenshot({
-            path: `screenshots/${name}.${colorScheme}.${viewport.width}.png`,
-          });
-        }
-        expect
-          .soft(
-            await findInaccessibleControls(page),
-            `controls of ${name} at ${viewport.width} points`,
-          )
-          .toEqual([]);
+      const { width } = page.viewportSize();
+      for (const colorScheme of ['light', 'dark']) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+        await page.screenshot({ path: `screenshots/${name}.${colorScheme}.${width}.png` });
       }
+      expect
+        .soft(await findInaccessibleControls(page), `controls of ${name} at ${width} points`)
+        .toEqual([]);
     }),
 });

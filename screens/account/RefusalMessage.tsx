@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Icon } from '../../components/controls/Icon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../../theme/AppText';
 import { Row } from '../../theme/primitives';
 
 /** An error that concerns a whole form. */
 export function RefusalMessage({ message }: { message?: string }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

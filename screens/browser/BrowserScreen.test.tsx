@@ -17,8 +17,8 @@ function queryWebView() {
   return screen.UNSAFE_queryByType(FakeWebView);
 }
 
-function requestFromPage(url) {
-  return settleApp(() => queryWebView().props.onRequest(url, 'topFrame'));
+function requestFromPage(url, source = 'topFrame') {
+  return settleApp(() => queryWebView().props.onRequest(url, source));
 }
 
 function removeOtherApps(phone) {
@@ -74,14 +74,71 @@ test('hands a payment to its app', async () => {
   const phone = await renderBrowser();
 
   await pressControl('Pay in another app');
+  await pressControl('Open');
 
   expect(phone.device.getState().openedUrls).toEqual(['examplepay://pay?order=1']);
+});
+
+test.each(['topFrame', 'subframe', 'newWindow'])(
+  'asks before a %s opens another app',
+  async source => {
+    const phone = await renderBrowser();
+
+    await requestFromPage('examplepay://pay', source);
+
+    expect(screen.getByText('Open in another app?')).toBeOnTheScreen();
+    expect(phone.device.getState().openedUrls).toEqual([]);
+  },
+);
+
+test('opens no app when the user cancels', async () => {
+  const phone = await renderBrowser();
+  await requestFromPage('examplepay://pay');
+
+  await pressControl('Cancel');
+
+  expect(phone.device.getState().openedUrls).toEqual([]);
+});
+
+test('keeps the URL in question when the page requests another', async () => {
+  const phone = await renderBrowser();
+  await requestFromPage('examplepay://pay');
+  await requestFromPage('otherapp://pay');
+
+  await pressControl('Open');
+
+  expect(phone.device.getState().openedUrls).toEqual(['examplepay://pay']);
+});
+
+describe('after three declined requests', () => {
+  beforeEach(async () => {
+    await renderBrowser();
+    for (let count = 0; count < 3; count++) {
+      await requestFromPage('examplepay://pay');
+      await pressControl('Cancel');
+    }
+  });
+
+  test('stops asking', async () => {
+    await requestFromPage('examplepay://pay');
+
+    expect(screen.queryByText('Open in another app?')).toBeNull();
+  });
+
+  test('asks again after a reload', async () => {
+    await pressControl('Reload');
+
+    await requestFromPage('examplepay://pay');
+
+    expect(screen.getByText('Open in another app?')).toBeOnTheScreen();
+  });
 });
 
 test('says when the payment app is missing', async () => {
   removeOtherApps(await renderBrowser());
 
   await pressControl('Pay in another app');
+  await pressControl('Open');
 
   expect(screen.getByText('This page needs an app that isn’t on this phone.')).toBeOnTheScreen();
 });
@@ -90,6 +147,7 @@ test('loads the fallback page of an intent whose app is missing', async () => {
   removeOtherApps(await renderBrowser());
 
   await requestFromPage(`intent://pay#Intent;scheme=examplepay;${FALLBACK_EXTRA};end`);
+  await pressControl('Open');
 
   expect(screen.getByText(FALLBACK_URL)).toBeVisible();
 });

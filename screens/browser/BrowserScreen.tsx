@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { StackHeader } from '../../components/layout/headers';
 import { KeyboardScreen } from '../../components/layout/KeyboardScreen';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { LoadErrorState } from '../../components/states/commonStates';
 import { MessageState } from '../../components/states/MessageState';
 import { decideNavigation } from '../../domain/webNavigation';
@@ -29,6 +30,12 @@ function InAppBrowser({ url }: { url: string }): ReactElement {
         )}
       </Fill>
       <BrowserToolbar session={session} />
+      <ConfirmSheet
+        {...session.otherAppSheetProps}
+        title="Open in another app?"
+        confirmLabel="Open"
+        confirmColor="accent"
+      />
     </KeyboardScreen>
   );
 }

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import { TextButton } from '../../components/controls/buttons';
 import { Icon } from '../../components/controls/Icon';
 import { IconButton } from '../../components/controls/IconButton';
+import { useRegisterBottomBar } from '../../components/layout/bottomBarPresence';
 import { HeaderBar } from '../../components/layout/headers';
 import { decideNavigation, getHostName } from '../../domain/webNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -57,6 +58,7 @@ export function BrowserToolbar({ session }: { session: BrowserSession }): ReactE
   const openExternalUrl = useOpenExternalUrl();
   const { bottom } = useSafeAreaInsets();
   const { page, goBack, goForward } = session;
+  useRegisterBottomBar();
   return (
     <Toolbar $gap={8} style={{ marginBottom: bottom }}>
       <IconButton

@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { showErrorToast } from '../../components/states/toasts';
 import { decideNavigation } from '../../domain/webNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useServices } from '../../hooks/useServices';
 import type { WebPage, WebViewHandle, WebViewProps } from '../../services/webView';
+import { useOtherAppPrompt, type OtherAppPrompt } from './useOtherAppPrompt';
 
 export interface BrowserSession {
   page: WebPage;
@@ -11,6 +10,7 @@ export interface BrowserSession {
   /** The web view must be unmounted while this is true. `reload` then starts a new one. */
   hasFailed: boolean;
   webViewProps: WebViewProps;
+  otherAppSheetProps: OtherAppPrompt['sheetProps'];
   goBack: () => void;
   goForward: () => void;
   reload: () => void;
@@ -19,12 +19,12 @@ export interface BrowserSession {
 /** Holds the state of a web view that starts at the https `url`, and filters its requests. */
 export function useBrowserSession(url: string): BrowserSession {
   const navigation = useAppNavigation();
-  const { system } = useServices();
   const webViewRef = useRef<WebViewHandle>(null);
   const [initialUrl, setInitialUrl] = useState(url);
   const [page, setPage] = useState<WebPage>({ url, canGoBack: false, canGoForward: false });
   const [progress, setProgress] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
+  const otherAppPrompt = useOtherAppPrompt(fallbackUrl => webViewRef.current?.loadUrl(fallbackUrl));
 
   // Android's back button dispatches GO_BACK. Close and the iOS swipe dispatch POP.
   useEffect(
@@ -38,16 +38,6 @@ export function useBrowserSession(url: string): BrowserSession {
     [navigation, page.canGoBack],
   );
 
-  function openInOtherApp(appUrl: string, fallbackUrl?: string): void {
-    system.openUrl(appUrl).catch(() => {
-      if (fallbackUrl) {
-        webViewRef.current?.loadUrl(fallbackUrl);
-      } else {
-        showErrorToast('This page needs an app that isn’t on this phone.');
-      }
-    });
-  }
-
   function restartWebView(): void {
     // A web view does not pass its initial URL to `onRequest` on Android.
     const decision = decideNavigation(page.url, 'link');
@@ -60,9 +50,17 @@ export function useBrowserSession(url: string): BrowserSession {
     page,
     progress,
     hasFailed,
+    otherAppSheetProps: otherAppPrompt.sheetProps,
     goBack: () => webViewRef.current?.goBack(),
     goForward: () => webViewRef.current?.goForward(),
-    reload: () => (hasFailed ? restartWebView() : webViewRef.current?.reload()),
+    reload() {
+      otherAppPrompt.resetDeclineCount();
+      if (hasFailed) {
+        restartWebView();
+      } else {
+        webViewRef.current?.reload();
+      }
+    },
     webViewProps: {
       ref: webViewRef,
       initialUrl,
@@ -71,7 +69,7 @@ export function useBrowserSession(url: string): BrowserSession {
       onRequest(requestUrl, source) {
         const decision = decideNavigation(requestUrl, source);
         if (decision.action === 'openExternally') {
-          openInOtherApp(decision.url, decision.fallbackUrl);
+          otherAppPrompt.requestOtherApp(decision);
         } else if (decision.action === 'redirect') {
           webViewRef.current?.loadUrl(decision.url);
         }

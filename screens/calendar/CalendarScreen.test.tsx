@@ -32,6 +32,14 @@ test('follows the clock past midnight after a link to today', async () => {
   expect(screen.getByRole('radio', { name: 'Sat 15 May · today' })).toBeChecked();
 });
 
+test('starts the week on the phone’s first weekday', async () => {
+  const regionalSettings = { uses24HourClock: null, firstWeekday: 0 };
+
+  await renderApp('calendar', { catalog, deviceState: { regionalSettings } });
+
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Sun 9 May');
+});
+
 test('lists only the chosen type', async () => {
   await renderApp('calendar', { catalog });
 

@@ -13,6 +13,7 @@ import {
 } from '../../domain/calendarPeriods';
 import { isCalendarDate } from '../../domain/dates';
 import { PERFORMANCE_TYPE_LABELS } from '../../formatters/performances';
+import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/routeParams';
 import { selectToday } from '../../store/deviceSlice';
@@ -27,6 +28,7 @@ import type { TypeFilter } from './useCalendarShows';
 const TYPE_OPTIONS = [{ value: null, label: 'All' }, ...createOptions(PERFORMANCE_TYPE_LABELS)];
 
 export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>): ReactElement {
+  const { firstWeekday } = useServices().regionalSettings;
   const today = useAppSelector(selectToday);
   const city = useAppSelector(selectActiveCity);
   const [period, setPeriod] = useState<CalendarPeriod>('week');
@@ -62,7 +64,7 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
         onSelectDate={selectDate}
       />
       <SwipePager
-        key={getPeriodRange(selectedDate, period).startDate}
+        key={getPeriodRange(selectedDate, period, firstWeekday).startDate}
         onSwipe={shiftPeriod}
         renderPage={pageOffset => (
           <DayGrid

@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import { getPeriodRange, listWeeks, type CalendarPeriod } from '../../domain/calendarPeriods';
 import { listDates } from '../../domain/dates';
 import { filterShowsOnDate } from '../../domain/showLists';
+import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/deviceSlice';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../theme/metrics';
@@ -22,16 +23,17 @@ interface DayGridProps {
 
 /** The week or month of `selectedDate`, with a dot on each day that has a show of `type`. */
 export function DayGrid({ selectedDate, period, type, onSelectDate }: DayGridProps): ReactElement {
+  const { firstWeekday } = useServices().regionalSettings;
   const today = useAppSelector(selectToday);
   const { width } = useSafeAreaFrame();
-  const { startDate, endDate } = getPeriodRange(selectedDate, period);
+  const { startDate, endDate } = getPeriodRange(selectedDate, period, firstWeekday);
   const { shows } = useCalendarShows({ startDate, endDate }, type);
   const datesWithShows = useMemo(
     () =>
       listDates({ startDate, endDate }).filter(date => filterShowsOnDate(shows, date).length > 0),
     [endDate, shows, startDate],
   );
-  const weeks = listWeeks({ startDate, endDate });
+  const weeks = listWeeks({ startDate, endDate }, firstWeekday);
   // On a narrow phone the margins shrink, so that each day stays a full-size target.
   const paddingHorizontal = clamp((width - 7 * MIN_TARGET_SIZE) / 2, 0, SCREEN_MARGIN);
 

@@ -12,6 +12,7 @@ import { getPeriodRange } from '../../domain/calendarPeriods';
 import { filterShowsOnDate } from '../../domain/showLists';
 import { formatRelativeDate } from '../../formatters/dates';
 import { formatCount, joinDetails } from '../../formatters/text';
+import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
 import { selectIsOnline, selectToday } from '../../store/deviceSlice';
@@ -29,10 +30,11 @@ export interface DayShowsProps {
 
 export function DayShows(props: DayShowsProps): ReactElement {
   const { date, type, onSelectDate } = props;
+  const { firstWeekday } = useServices().regionalSettings;
   const today = useAppSelector(selectToday);
   const isOnline = useAppSelector(selectIsOnline);
   // The week strip makes the same request, so a past week loads once.
-  const week = useCalendarShows(getPeriodRange(date, 'week'), type);
+  const week = useCalendarShows(getPeriodRange(date, 'week', firstWeekday), type);
   const shows = useMemo(() => filterShowsOnDate(week.shows, date), [date, week.shows]);
   const status = week.getDateStatus(date);
 

@@ -11,7 +11,14 @@ import { NativeWebView } from './NativeWebView';
 import { createPushGateway } from './pushGateway';
 import { createReminderScheduler } from './reminderScheduler';
 import { createStorySharer } from './storySharer';
-import { clock, createConnectivitySubscription, onForeground, storage, system } from './system';
+import {
+  clock,
+  createConnectivitySubscription,
+  getRegionalSettings,
+  onForeground,
+  storage,
+  system,
+} from './system';
 import { createTokenStore } from './tokenStore';
 import { widgetWriter } from './widgetWriter';
 
@@ -37,6 +44,7 @@ export function createNativeServices(): AppServices {
     onConnectivityChange: createConnectivitySubscription(apiUrl),
     onForeground,
     pushGateway: createPushGateway(api),
+    regionalSettings: getRegionalSettings(),
     reminderScheduler: createReminderScheduler(),
     storage,
     storySharer: createStorySharer(process.env.EXPO_PUBLIC_META_APP_ID),

@@ -1,11 +1,13 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import type { Day } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { setStringAsync } from 'expo-clipboard';
 import { Image } from 'expo-image';
-import { AppState, Linking } from 'react-native';
+import { getCalendars, Weekday } from 'expo-localization';
+import { Appearance, AppState, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-import type { Clock, KeyValueStorage, Subscribe, SystemActions } from '../system';
+import type { Clock, KeyValueStorage, RegionalSettings, Subscribe, SystemActions } from '../system';
 
 export const storage: KeyValueStorage = createAsyncStorage('sidestage');
 
@@ -38,7 +40,17 @@ export const system: SystemActions = {
   async prefetchImages(urls) {
     await Promise.allSettled(urls.map(url => Image.prefetch(url, 'disk')));
   },
+  setAppearance: appearance =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };
+
+export function getRegionalSettings(): RegionalSettings {
+  const [{ uses24hourClock, firstWeekday }] = getCalendars();
+  return {
+    uses24HourClock: uses24hourClock,
+    firstWeekday: ((firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY) as Day,
+  };
+}
 
 export const onForeground: Subscribe = listener => {
   const subscription = AppState.addEventListener('change', appState => {
