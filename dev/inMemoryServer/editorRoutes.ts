@@ -108,17 +108,17 @@ function createResourceRoutes(state: ApiState, resourceName: ResourceName): Rout
       return getPage(orderBy(entities, ['updatedAt'], ['desc']), query);
     },
     [`POST ${path}`]: ({ body }) => {
-      const { id = state.generateId() } = body as { id?: string };
+      const { creationId: id = state.generateId(), ...input } = body as { creationId?: string };
       const existingEntity = getEntities().find(entity => entity.id === id);
       if (existingEntity) {
-        return applyInput(existingEntity, body);
+        return applyInput(existingEntity, input);
       }
       const defaults = {
         ...cloneDeep(DEFAULT_FIELDS[resourceName]),
         id,
         published: false,
       };
-      const entity = applyInput(defaults as CatalogEntity, body);
+      const entity = applyInput(defaults as CatalogEntity, input);
       getEntities().push(entity);
       return entity;
     },

@@ -92,5 +92,5 @@ export function EditorFeedbackScreen(): ReactElement {
 }
 
 const Container = styled(Card)`
-  margin: 4px ${SCREEN_MARGIN}px 8px;
+  margin: 12px ${SCREEN_MARGIN}px 0;
 `;

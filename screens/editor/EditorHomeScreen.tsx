@@ -25,7 +25,7 @@ const SHORTCUT_TYPES: EntityType[] = ['album', 'performance', 'festival'];
 function EditorMenu({ counts }: { counts: EntityCounts[] }): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Inset $gap={12}>
+    <Inset $gap={12} style={{ paddingTop: 12 }}>
       {counts.every(({ totalCount }) => totalCount === 0) && (
         <Card $gap={4}>
           <AppText variant="bodyStrong">The guide is empty</AppText>

@@ -100,7 +100,11 @@ export const editorApi = taggedApi.injectEndpoints({
       ...writeOptions,
       query: ({ entityType, id, isNew, input }) =>
         isNew
-          ? { method: 'POST', url: `/editor/${RESOURCE_PATHS[entityType]}`, data: { ...input, id } }
+          ? {
+              method: 'POST',
+              url: `/editor/${RESOURCE_PATHS[entityType]}`,
+              data: { ...input, creationId: id } satisfies EntityInput,
+            }
           : { method: 'PUT', url: getEntityUrl({ entityType, id }), data: input },
     }),
     setPublished: build.mutation<CatalogEntity, EntityKey & { published: boolean }>({

@@ -6,11 +6,11 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import { showErrorToast, showToast } from '../../../components/states/toasts';
 import type { EntitySummary } from '../../../domain/editor/types';
 import { ENTITY_NOUNS, formatMemberCounts } from '../../../formatters/editor';
+import { usePrompt } from '../../../hooks/usePrompt';
 import { editorApi } from '../../../store/editor/editorApi';
 import { getQueryFailure } from '../../../store/editor/getQueryFailure';
 import { AppText } from '../../../theme/AppText';
 import { Column } from '../../../theme/primitives';
-import { usePrompt } from '../parts/usePrompt';
 
 const PERMANENCE_WARNING = 'This can’t be undone.';
 

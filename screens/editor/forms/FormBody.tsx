@@ -1,6 +1,7 @@
 import { Fragment, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { FormScrollView } from '../../../components/layout/FormScrollView';
 import type { EntitySummary } from '../../../domain/editor/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
@@ -93,22 +94,21 @@ export function FormBody<Values extends FieldValues>({
   }
 
   return (
-    <ScrollView
+    <FormScrollView
       ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
       style={isDisabled && styles.disabled}
       contentContainerStyle={styles.content}
     >
       {header}
       {items.map(renderLine)}
       {footer}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   disabled: { pointerEvents: 'none' },
-  content: { gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 32 },
+  content: { gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 32 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 16 },
   cell: { flexGrow: 1, flexShrink: 1 },
 });

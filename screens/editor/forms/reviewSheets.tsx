@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import type { Prompt } from '../../../hooks/usePrompt';
 import { AppText } from '../../../theme/AppText';
 import { PromptSheet } from '../parts/PromptSheet';
-import type { Prompt } from '../parts/usePrompt';
 import { ChangeReview } from './ChangeReview';
 import type { FieldChange } from './describeChanges';
 

@@ -14,7 +14,7 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePages } from '../../../hooks/usePages';
 import type { EntityType } from '../../../services/api/types';
 import { editorApi } from '../../../store/editor/editorApi';
-import { Screen } from '../../../theme/primitives';
+import { Divider, Screen } from '../../../theme/primitives';
 import { DraftOfferSheet } from '../parts/DraftOfferSheet';
 import { ENTITY_ICONS } from '../parts/entityIcons';
 import { PagedList } from '../parts/PagedList';
@@ -53,7 +53,7 @@ export function EntityList({ entityType }: { entityType: EntityType }): ReactEle
 
   return (
     <Screen>
-      <StackHeader title={upperFirst(plural)}>
+      <StackHeader title={upperFirst(plural)} hasDivider={false}>
         <IconButton icon="plus" {...createAction} />
       </StackHeader>
       <ListToolbar
@@ -68,6 +68,7 @@ export function EntityList({ entityType }: { entityType: EntityType }): ReactEle
           />
         ))}
       </ListToolbar>
+      <Divider />
       <PagedList
         subject={plural}
         pages={pages}

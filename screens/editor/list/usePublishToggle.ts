@@ -1,9 +1,9 @@
 import { showErrorToast, showToast } from '../../../components/states/toasts';
 import type { EntitySummary } from '../../../domain/editor/types';
+import { usePrompt, type Prompt } from '../../../hooks/usePrompt';
 import { editorApi } from '../../../store/editor/editorApi';
 import { getQueryFailure } from '../../../store/editor/getQueryFailure';
 import { useDraftOffer, type DraftOffer } from '../parts/useDraftOffer';
-import { usePrompt, type Prompt } from '../parts/usePrompt';
 
 interface PublishToggle {
   togglePublished: (summary: EntitySummary) => Promise<void>;

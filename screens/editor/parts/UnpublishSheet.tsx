@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { EntitySummary } from '../../../domain/editor/types';
 import { ENTITY_NOUNS } from '../../../formatters/editor';
+import type { Prompt } from '../../../hooks/usePrompt';
 import type { EntityType } from '../../../services/api/types';
-import type { Prompt } from './usePrompt';
 
 const UNPUBLISH_WARNINGS: Partial<Record<EntityType, string>> = {
   artist: 'Fans will no longer see this artist, or their albums, sets and setlists.',

@@ -1,10 +1,10 @@
 import { showErrorToast, showToast } from '../../../components/states/toasts';
 import type { EntityKey } from '../../../domain/editor/types';
 import { formatCount } from '../../../formatters/text';
+import { usePrompt, type Prompt } from '../../../hooks/usePrompt';
 import type { EntityReference, EntityType } from '../../../services/api/types';
 import { editorApi } from '../../../store/editor/editorApi';
 import { getQueryFailure } from '../../../store/editor/getQueryFailure';
-import { usePrompt, type Prompt } from './usePrompt';
 
 export interface DraftOffer {
   prompt: Prompt<{ entityType: EntityType; drafts: EntityReference[] }>;

@@ -50,7 +50,7 @@ export function PreviewSummary({
   isPublished: boolean;
 }): ReactElement {
   return (
-    <Inset $gap={12}>
+    <Inset $gap={12} style={{ paddingTop: 12 }}>
       <Card>
         <WrappingRow $gap={8}>
           <CountCell label="added" count={result.addedCount} color="accent" />

@@ -1,9 +1,10 @@
 import { CommonActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { FilledButton, OutlineButton } from '../../../components/controls/buttons';
 import { TextField } from '../../../components/inputs/TextField';
 import { BottomBar } from '../../../components/layout/BottomBar';
+import { FormContent } from '../../../components/layout/FormContent';
+import { FormScrollView } from '../../../components/layout/FormScrollView';
 import { StackHeader } from '../../../components/layout/headers';
 import { KeyboardScreen } from '../../../components/layout/KeyboardScreen';
 import { DetailRow } from '../../../components/lists/DetailRow';
@@ -15,7 +16,7 @@ import { INPUT_LIMITS } from '../../../services/api/inputLimits.generated';
 import { editorApi } from '../../../store/editor/editorApi';
 import { getQueryFailure } from '../../../store/editor/getQueryFailure';
 import { AppText } from '../../../theme/AppText';
-import { Card, Fill, Inset, Row } from '../../../theme/primitives';
+import { Card, Fill, Row } from '../../../theme/primitives';
 import { useExit } from '../parts/useExit';
 import { ImportPreview } from './ImportPreview';
 
@@ -68,11 +69,8 @@ export function TimetableImportForm({ festival }: { festival: EntitySummary }): 
           isPublished={festival.published}
         />
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: 16 }}
-        >
-          <Inset $gap={16}>
+        <FormScrollView>
+          <FormContent $gap={16}>
             <DetailRow label="Festival" value={festival.title} />
             <TextField
               label="Timetable"
@@ -98,8 +96,8 @@ export function TimetableImportForm({ festival }: { festival: EntitySummary }): 
                 saved until you’ve seen the preview.
               </AppText>
             </Card>
-          </Inset>
-        </ScrollView>
+          </FormContent>
+        </FormScrollView>
       )}
       <BottomBar>
         {previewResult ? (

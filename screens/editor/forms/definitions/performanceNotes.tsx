@@ -32,7 +32,7 @@ export function MoveSetsOffer(): ReactElement | null {
   return (
     <InlinePrompt
       icon="clock-edit-outline"
-      title="The show has moved. Move its lineup with it?"
+      title="Move the lineup with the show?"
       primaryAction={{
         label: `Move ${formatCount(unmovedSlotCount, 'set')}`,
         onPress: () => applyEdits(moveLineup(getValues())),

@@ -4,8 +4,8 @@ import { FilledButton, OutlineButton, TextButton } from '../../../../components/
 import { TextField } from '../../../../components/inputs/TextField';
 import { Sheet } from '../../../../components/sheets/Sheet';
 import { parseImageUrl } from '../../../../domain/editor/webLinks';
+import type { Prompt } from '../../../../hooks/usePrompt';
 import { Column } from '../../../../theme/primitives';
-import type { Prompt } from '../../parts/usePrompt';
 import { URL_INPUT_PROPS } from '../fieldDescriptors';
 
 /** Its content is the current image's URL. */

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Fragment, useEffect, type ReactElement } from 'react';
 import { FormProvider, useForm, useFormContext } from 'react-hook-form';
-import { ScrollView } from 'react-native';
 import { FilledButton } from '../../../../components/controls/buttons';
 import { BottomBar } from '../../../../components/layout/BottomBar';
 import { FormContent } from '../../../../components/layout/FormContent';
+import { FormScrollView } from '../../../../components/layout/FormScrollView';
 import { LoadErrorState } from '../../../../components/states/commonStates';
 import { showErrorToast } from '../../../../components/states/toasts';
 import type { EntitySummary } from '../../../../domain/editor/types';
@@ -63,12 +63,17 @@ function CreationForm<Values extends BaseValues>({
   }, [getValues, onUnmount]);
 
   const submitForm = form.handleSubmit(async input => {
-    const { error: saveError } = await saveEntity({ entityType, id, isNew: true, input });
+    const { data: entity, error: saveError } = await saveEntity({
+      entityType,
+      id,
+      isNew: true,
+      input,
+    });
     if (saveError) {
       reportSaveFailure(getQueryFailure(saveError), fields, form.setError);
       return;
     }
-    const { data: detail, error } = await fetchDetail({ entityType, id });
+    const { data: detail, error } = await fetchDetail({ entityType, id: entity.id });
     if (detail) {
       onChoose(detail.summary);
     } else if (error) {
@@ -78,7 +83,7 @@ function CreationForm<Values extends BaseValues>({
 
   return (
     <FormProvider {...form}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <FormScrollView>
         <FormContent $gap={16}>
           {fields.map(descriptor => (
             <Fragment key={descriptor.name}>
@@ -88,7 +93,7 @@ function CreationForm<Values extends BaseValues>({
           ))}
           <ToggleField descriptor={PUBLISHED_FIELD} />
         </FormContent>
-      </ScrollView>
+      </FormScrollView>
       <BottomBar>
         <FilledButton
           label={`Create ${ENTITY_NOUNS[entityType].singular}`}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { SheetProps } from '../../../components/sheets/Sheet';
+import type { SheetProps } from '../components/sheets/Sheet';
 
 /** A question that a sheet asks about `content`. */
 export interface Prompt<Content, Answer = 'confirm'> {
