@@ -14,6 +14,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** Marks a chip that opens a list of options. */
   hasMenu?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A choice among its neighbors. Pass `role="checkbox"` for one that toggles by itself. */
@@ -22,6 +23,7 @@ export function Chip({
   isSelected,
   icon,
   hasMenu,
+  maxFontSizeMultiplier,
   ...touchableProps
 }: ChipProps): ReactElement {
   const color = isSelected ? 'background' : 'textPrimary';
@@ -34,7 +36,12 @@ export function Chip({
     >
       <Face $gap={4} $isSelected={isSelected}>
         {icon && <Icon name={icon} size={18} color={color} />}
-        <AppText variant="captionStrong" color={color} numberOfLines={1}>
+        <AppText
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {label}
         </AppText>
         {hasMenu && <Icon name="chevron-down" size={18} color={color} />}

@@ -14,6 +14,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   color?: ColorName;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** Limits the label's growth with the system's text size. */
+  maxFontSizeMultiplier?: number;
 }
 
 /** A label with its handler, for components that render the button themselves. */
@@ -29,6 +31,7 @@ function FramedButton({
   isBusy,
   isFilled,
   onPress,
+  maxFontSizeMultiplier,
   ...touchableProps
 }: ButtonProps & { isFilled: boolean }): ReactElement {
   const { colors } = useTheme();
@@ -47,7 +50,12 @@ function FramedButton({
       ) : (
         icon && <Icon name={icon} size={20} color={textColor} />
       )}
-      <AppText variant="bodyStrong" color={textColor} align="center">
+      <AppText
+        variant="bodyStrong"
+        color={textColor}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </AppText>
     </Frame>
@@ -67,12 +75,13 @@ export function TextButton({
   label,
   icon,
   color = 'accent',
+  maxFontSizeMultiplier,
   ...touchableProps
 }: Omit<ButtonProps, 'isBusy'>): ReactElement {
   return (
     <TextTarget {...touchableProps}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="captionStrong" color={color}>
+      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </AppText>
     </TextTarget>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { formatWeekdayDay } from '../../formatters/dates';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/metrics';
 import { Chip } from '../controls/Chip';
 import { SelectionScroller } from './SelectionScroller';
 
@@ -19,6 +20,7 @@ export function FestivalDayChips({ dates, value, onChange }: FestivalDayChipsPro
             key={date}
             label={formatWeekdayDay(date)}
             isSelected={date === value}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             onPress={() => onChange(date)}
           />
         ))}

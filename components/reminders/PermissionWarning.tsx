@@ -31,5 +31,5 @@ export function PermissionWarning(): ReactElement | null {
 }
 
 const SpacedWarningCard = styled(WarningCard)`
-  margin: 4px 0 8px;
+  margin: 8px 0;
 `;

@@ -7,14 +7,20 @@ import { AppText } from '../../theme/AppText';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { useReminderControl } from './useReminderControl';
 
-export function ReminderBell({ target }: { target: ScheduleTarget }): ReactElement {
+interface ReminderBellProps {
+  target: ScheduleTarget;
+  /** Replaces the lead time below the icon. */
+  label?: string;
+}
+
+export function ReminderBell({ target, label }: ReminderBellProps): ReactElement {
   const { icon, color, leadText, accessibleName, openChooser } = useReminderControl(target);
   return (
     <Target aria-label={accessibleName} onPress={openChooser}>
       <Icon name={icon} size={22} color={color} />
       {leadText ? (
         <AppText variant="badge" color={color} maxFontSizeMultiplier={1.4}>
-          {leadText}
+          {label ?? leadText}
         </AppText>
       ) : null}
     </Target>

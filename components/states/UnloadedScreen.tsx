@@ -9,6 +9,8 @@ import { DetailSkeleton } from './skeletons';
 type UnloadedScreenProps = Exclude<Loadable<unknown>, { status: 'ready' }> & {
   /** Such as "this album". */
   subject: string;
+  /** Of the header. */
+  title?: string;
   skeleton?: ReactNode;
 };
 
@@ -17,11 +19,12 @@ export function UnloadedScreen({
   status,
   retry,
   subject,
+  title,
   skeleton = <DetailSkeleton />,
 }: UnloadedScreenProps): ReactElement {
   return (
     <Screen>
-      <StackHeader />
+      <StackHeader title={title} />
       <ScrollView>
         {status === 'loading' && skeleton}
         {status === 'notFound' && <NotFoundState subject={subject} />}

@@ -63,7 +63,7 @@ export function WarningCard({
 
 /** A `WarningCard` with the screen's side margins. */
 export const InsetWarningCard = styled(WarningCard)`
-  margin: 4px ${SCREEN_MARGIN}px 8px;
+  margin: 8px ${SCREEN_MARGIN}px;
 `;
 
 const Container = styled(Row)<{ $background: ColorName }>`
