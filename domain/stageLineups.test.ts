@@ -1,5 +1,12 @@
-import { buildFestival } from '../test/builders';
-import { buildDays, buildSet, FRIDAY, SATURDAY, SUNDAY } from '../test/festivalBuilders';
+import { buildFestival, TEST_NOW } from '../test/builders';
+import {
+  buildDays,
+  buildSet,
+  FRIDAY,
+  getFestivalInstant,
+  SATURDAY,
+  SUNDAY,
+} from '../test/festivalBuilders';
 import {
   buildStageLineups,
   findOtherDateWithSets,
@@ -47,10 +54,24 @@ describe('findOtherDateWithSets', () => {
   ]);
 
   test('prefers a later date', () => {
-    expect(findOtherDateWithSets(days, SATURDAY)).toBe(SUNDAY);
+    expect(findOtherDateWithSets(days, SATURDAY, TEST_NOW)).toBe(SUNDAY);
   });
 
   test('returns an earlier date if the stage has no later sets', () => {
-    expect(findOtherDateWithSets(days, SATURDAY, 'Stage A')).toBe(FRIDAY);
+    expect(findOtherDateWithSets(days, SATURDAY, TEST_NOW, 'Stage A')).toBe(FRIDAY);
+  });
+
+  const allDays = buildDays(
+    [FRIDAY, SATURDAY, SUNDAY].map(date => buildSet('A', '18:00-19:00', 'Stage A', date)),
+  );
+
+  test('returns the nearest of several earlier dates', () => {
+    expect(findOtherDateWithSets(allDays, SUNDAY, TEST_NOW)).toBe(SATURDAY);
+  });
+
+  test('skips a day that has ended', () => {
+    expect(findOtherDateWithSets(allDays, FRIDAY, getFestivalInstant('12:00', SUNDAY))).toBe(
+      SUNDAY,
+    );
   });
 });

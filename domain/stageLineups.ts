@@ -72,16 +72,25 @@ export function getLineupIndex(lineups: StageLineup[], stage: string | undefined
   return lineup ? lineups.indexOf(lineup) : 0;
 }
 
-/** Returns the next date after `date` with sets, on `stage` if given; else an earlier one. */
+/**
+ * Returns the next date after `date` with sets, on `stage` if given; else the previous one.
+ * A day that has ended at `now` is returned only if all candidates have ended.
+ */
 export function findOtherDateWithSets(
   days: Performance[],
   date: string,
+  now: string,
   stage?: string,
 ): string | undefined {
-  const dates = days
-    .filter(day => day.lineup.some(slot => stage === undefined || getSlotStage(slot) === stage))
-    .flatMap(day => day.festivalDate ?? []);
-  return dates.find(otherDate => otherDate > date) ?? dates.find(otherDate => otherDate < date);
+  const otherDays = days.filter(
+    day =>
+      day.festivalDate !== date &&
+      day.lineup.some(slot => stage === undefined || getSlotStage(slot) === stage),
+  );
+  const remainingDays = otherDays.filter(day => day.endAt > now);
+  const candidateDays = remainingDays.length > 0 ? remainingDays : otherDays;
+  const dates = candidateDays.flatMap(day => day.festivalDate ?? []);
+  return dates.find(otherDate => otherDate > date) ?? dates.at(-1);
 }
 
 export function buildSearchableSets(

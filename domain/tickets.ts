@@ -37,12 +37,19 @@ export function buildTicketShow(
   };
 }
 
-/** A show is upcoming until it ends. Both groups start with the show nearest to `now`. */
+/**
+ * An item is upcoming until its show ends, and after that while `isStillValid` returns true.
+ * Upcoming items are sorted earliest first, and past items latest first.
+ */
 export function groupByPeriod<Item extends { performance: TimeRange }>(
   items: Item[],
   now: string,
+  isStillValid: (item: Item) => boolean = () => false,
 ): Record<TicketPeriod, Item[]> {
-  const [upcoming, past] = partition(items, item => item.performance.endAt > now);
+  const [upcoming, past] = partition(
+    items,
+    item => item.performance.endAt > now || isStillValid(item),
+  );
   const getStartAt = (item: Item): string => item.performance.startAt;
   return { upcoming: sortBy(upcoming, [getStartAt]), past: orderBy(past, [getStartAt], ['desc']) };
 }

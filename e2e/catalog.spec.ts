@@ -97,7 +97,7 @@ for (const [query, name] of Object.entries(NAMES_BY_QUERY)) {
 
     await phone.setDeviceState({ isOnline: false });
 
-    await expect(phone.getByText('Saved results only')).toBeVisible();
+    await expect(phone.getByText('Some results may be missing')).toBeVisible();
     await expect(phone.getByText(name)).toBeVisible();
   });
 }

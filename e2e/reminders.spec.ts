@@ -42,7 +42,7 @@ test('acceptance check 9: a denied calendar permission gives a toast and no even
 
   await phone.getButton('Add to calendar').click();
 
-  await expect(phone.getByText('Calendar access is off, so nothing was added.')).toBeVisible();
+  await expect(phone.getByText('Calendar access is off, so nothing was changed.')).toBeVisible();
   expect((await phone.getDeviceState()).calendarEvents).toEqual([]);
 });
 

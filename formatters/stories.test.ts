@@ -32,7 +32,7 @@ test('gives tonight’s show its absolute date', () => {
 test('says that a show is cancelled', () => {
   const story = buildPerformanceStory(buildPerformance({ status: 'cancelled' }), context);
 
-  expect(story.overline).toBe('Cancelled · Fri 14 May · 19:30');
+  expect(story.isCancelled).toBe(true);
 });
 
 test('lists only the acts that a show’s title does not name', () => {

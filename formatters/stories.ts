@@ -44,6 +44,7 @@ export interface StoryHeading {
 export interface PosterStory extends StoryHeading {
   layout: 'poster' | 'portrait' | 'record';
   detail: string;
+  isCancelled?: boolean;
 }
 
 export interface SetlistStory extends StoryHeading {
@@ -108,14 +109,11 @@ export function buildPerformanceStory(
   return {
     layout: 'poster',
     artwork: { id, name: title, imageUrl: getPerformanceArtworkUrl(performance, artistsById) },
-    overline: joinDetails(
-      status === 'cancelled' && 'Cancelled',
-      formatAbsoluteDay(startAt, today),
-      formatTime(startAt),
-    ),
+    overline: joinDetails(formatAbsoluteDay(startAt, today), formatTime(startAt)),
     title,
     subtitle: venuesById[venueId]?.name ?? '',
     detail: supportNames.length > 0 ? `With ${formatBill(supportNames)}` : '',
+    isCancelled: status === 'cancelled',
   };
 }
 

@@ -18,9 +18,12 @@ export function formatStageName(stage: string, festival: Festival): string {
   return festival.stages.length > 0 ? 'Stage TBA' : 'Lineup';
 }
 
-/** `19:00–19:40`, or `7:00–7:40 PM` */
+/** `19:00–19:40`, `7:00–7:40 PM`, or `11:20 PM–12:20 AM` */
 export function formatCompactTimeRange({ startAt, endAt }: TimeRange): string {
-  return `${formatTime(startAt).replace(/\D+$/, '')}–${formatTime(endAt)}`;
+  const startTime = formatTime(startAt);
+  const endTime = formatTime(endAt);
+  const dayPeriod = /\D*$/.exec(endTime)?.[0] ?? '';
+  return `${startTime.replace(dayPeriod, '')}–${endTime}`;
 }
 
 /** `Overlaps A and B` for a pick; else `Would overlap A by 10 min`. Null without overlaps. */

@@ -214,17 +214,17 @@ test('Browser', async ({ page, phone, captureScreen }) => {
   await captureScreen('browser-blocked');
 });
 
-const NOT_FOUND_PATHS = {
-  artist: 'artists/unknown',
-  venue: 'venues/unknown',
-  setlist: 'performances/unknown/setlist',
-  story: 'news/unknown',
-};
+const NOT_FOUND_SCREENS = [
+  { name: 'artist', subject: 'artist', path: 'artists/unknown' },
+  { name: 'venue', subject: 'venue', path: 'venues/unknown' },
+  { name: 'setlist', subject: 'setlist', path: 'performances/unknown/setlist' },
+  { name: 'news-story', subject: 'story', path: 'news/unknown' },
+];
 
-for (const [subject, path] of Object.entries(NOT_FOUND_PATHS)) {
+for (const { name, subject, path } of NOT_FOUND_SCREENS) {
   test(`Not found: ${subject}`, async ({ phone, captureScreen }) => {
     await phone.launchApp(path);
     await expect(phone.getByText(`We can’t find this ${subject}`)).toBeVisible();
-    await captureScreen(`${subject}-not-found`);
+    await captureScreen(`${name}-not-found`);
   });
 }

@@ -31,6 +31,7 @@ festivalTest('Festival', async ({ page, backend, phone, festival, captureScreen 
   await page.getByRole('tab', { name: 'Boathouse' }).click();
   await phone.setDeviceState({ isOnline: false });
   await phone.scrollBy(-1000);
+  await expect(page.getByRole('link', { name: 'Riverside Park' })).toBeInViewport();
   await captureScreen('festival-offline');
 
   await phone.getButton(FINDER).click();

@@ -1,5 +1,4 @@
 import { expect, test } from '../support/screenshotFixtures';
-import { stallSync } from '../support/syncRoutes';
 
 test('Sign-in sheet', async ({ page, phone, findEntity, captureScreen }) => {
   await phone.launchApp(`albums/${(await findEntity('albums', 'Slow Ferry')).id}`);
@@ -13,8 +12,10 @@ test('Sign-in sheet', async ({ page, phone, findEntity, captureScreen }) => {
   await captureScreen('sign-in-refused');
 
   await phone.getButton('Create an account').click();
-  await phone.getButton('Create account').click();
   await captureScreen('sign-in-registration');
+
+  await phone.getButton('Create account').click();
+  await captureScreen('sign-in-registration-invalid');
 
   await phone.getButton('I already have an account').click();
   await phone.getButton('Forgot password?').click();
@@ -99,7 +100,7 @@ test('My tickets before the first sync', async ({ page, backend, phone, captureS
   await expect(phone.getByText('Can’t load your tickets')).toBeVisible();
   await captureScreen('tickets-error');
 
-  await stallSync(page);
+  await page.route(`${backend.apiUrl}/tickets*`, () => undefined);
   await phone.setDeviceState({ isOnline: true });
   await captureScreen('tickets-loading');
 });
@@ -168,7 +169,10 @@ test('Settings', async ({ page, backend, phone, captureScreen }) => {
 });
 
 test('Feedback', async ({ page, backend, phone, captureScreen }) => {
-  await phone.launchApp('feedback', { account: backend.sampleMember, device: { isOnline: false } });
+  await phone.launchApp('feedback', {
+    account: await backend.createMember(),
+    device: { isOnline: false },
+  });
   await captureScreen('feedback');
 
   await page.getByLabel('Message').fill('Hello');
@@ -177,5 +181,9 @@ test('Feedback', async ({ page, backend, phone, captureScreen }) => {
 
   await page.getByLabel('Message').fill('Doors at Club Meridian open at seven.');
   await phone.getButton('Send feedback').click();
+  await captureScreen('feedback-thanks-offline');
+
+  await phone.setDeviceState({ isOnline: true });
+  await expect(phone.getByText('Your message is on its way')).toBeVisible();
   await captureScreen('feedback-thanks');
 });

@@ -31,7 +31,8 @@ test('Home in one city', async ({ page, phone, captureScreen }) => {
   await page.getByRole('radio', { name: 'Port Alder' }).click();
   await captureScreen('home-city');
 
-  await phone.getButton(/^Ended/).scrollIntoViewIfNeeded();
+  await phone.getButton(/^Ended/).hover();
+  await page.mouse.wheel(-2000, 0);
   await captureScreen('home-ended-show');
 });
 

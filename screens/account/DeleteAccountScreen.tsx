@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { FilledButton } from '../../components/controls/buttons';
 import { Icon, type IconName } from '../../components/controls/Icon';
 import { FormTextField } from '../../components/inputs/TextField';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { FormContent } from '../../components/layout/FormContent';
+import { FormScrollView } from '../../components/layout/FormScrollView';
 import { StackHeader } from '../../components/layout/headers';
 import { KeyboardScreen } from '../../components/layout/KeyboardScreen';
 import { SessionExpiredCard } from '../../components/states/SessionExpiredCard';
@@ -39,7 +39,7 @@ function DeleteAccountForm({ user }: { user: User }): ReactElement {
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <FormScrollView>
         <SessionExpiredCard />
         <FormContent $gap={24}>
           <Column $gap={8}>
@@ -47,7 +47,7 @@ function DeleteAccountForm({ user }: { user: User }): ReactElement {
               This can’t be undone
             </AppText>
             <AppText color="textSecondary">
-              {`Deleting the account of ${user.email ?? user.displayName} signs you out on every phone and removes:`}
+              {`Deleting your account (${user.email ?? user.displayName}) signs you out on every phone and removes:`}
             </AppText>
           </Column>
           <Card $gap={12}>
@@ -68,7 +68,7 @@ function DeleteAccountForm({ user }: { user: User }): ReactElement {
             enterKeyHint="done"
           />
         </FormContent>
-      </ScrollView>
+      </FormScrollView>
       <BottomBar>
         <Column $gap={12}>
           <RefusalMessage message={form.refusalMessage} />

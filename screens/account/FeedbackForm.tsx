@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import type { z } from 'zod';
 import { FilledButton } from '../../components/controls/buttons';
@@ -11,6 +10,7 @@ import { Field } from '../../components/inputs/Field';
 import { FormTextField } from '../../components/inputs/TextField';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { FormContent } from '../../components/layout/FormContent';
+import { FormScrollView } from '../../components/layout/FormScrollView';
 import { DiscardEditsGuard } from '../../components/sheets/DiscardEditsGuard';
 import { feedbackSchema } from '../../domain/memberForms';
 import { useServices } from '../../hooks/useServices';
@@ -60,7 +60,7 @@ export function FeedbackForm({ onSent }: { onSent: () => void }): ReactElement {
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <FormScrollView>
         <FormContent $gap={16}>
           <Field label="Category">
             <WrappingRow role="radiogroup" aria-label="Category" $gap={8}>
@@ -100,7 +100,7 @@ export function FeedbackForm({ onSent }: { onSent: () => void }): ReactElement {
             {`Your app version, ${appVersion}, is sent with your message.`}
           </AppText>
         </FormContent>
-      </ScrollView>
+      </FormScrollView>
       <BottomBar>
         <FilledButton label="Send feedback" onPress={() => void sendFeedback()} />
       </BottomBar>

@@ -49,7 +49,7 @@ test('keeps the appearance after a restart', async () => {
 test('links to system settings when notifications are denied', async () => {
   const phone = await renderSettings({ reminderPermission: 'notificationsDenied' });
 
-  await pressControl('Open system settings');
+  await pressControl('Open settings');
 
   expect(phone.device.getState().openedUrls).toEqual([expect.stringContaining('settings')]);
 });
@@ -60,7 +60,7 @@ test('removes the warning once notifications are allowed', async () => {
   phone.device.setState({ reminderPermission: 'granted' });
   await syncApp(phone);
 
-  expect(screen.queryByText('Open system settings')).toBeNull();
+  expect(screen.queryByText('Open settings')).toBeNull();
 });
 
 test('signs out at once when no write is queued', async () => {

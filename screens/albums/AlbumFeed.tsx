@@ -8,7 +8,7 @@ import { SectionHeader } from '../../components/lists/SectionHeader';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { PageFooter } from '../../components/states/PageFooter';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectAlbumFilters, selectAlbumLayout } from '../../store/albums/albumFeedSlice';
+import { selectAlbumFilters } from '../../store/albums/albumFeedSlice';
 import { selectUnseenAlbumIds } from '../../store/albums/albumSelectors';
 import { selectToday } from '../../store/deviceSlice';
 import { SCREEN_MARGIN } from '../../theme/metrics';
@@ -16,6 +16,8 @@ import { AlbumFeedEmptyState } from './AlbumFeedEmptyState';
 import { AlbumFeedSkeleton } from './AlbumFeedSkeleton';
 import { buildFeedRows, type FeedRow } from './buildFeedRows';
 import { useAlbumFeed, type ReleaseTab } from './useAlbumFeed';
+import { useAlbumLayout } from './useAlbumLayout';
+import { WideAlbumTile } from './WideAlbumTile';
 
 const TILE_GAP = 12;
 
@@ -28,7 +30,7 @@ export interface AlbumFeedProps {
 export function AlbumFeed({ tab, query, onChangeTab }: AlbumFeedProps): ReactElement {
   const today = useAppSelector(selectToday);
   const filters = useAppSelector(selectAlbumFilters);
-  const isGrid = useAppSelector(selectAlbumLayout) === 'grid';
+  const { isGrid } = useAlbumLayout();
   const unseenAlbumIds = useAppSelector(selectUnseenAlbumIds);
   const { albums, olderPages } = useAlbumFeed(tab, query);
   const rows = useMemo(() => buildFeedRows(albums, today, isGrid ? 2 : 1), [albums, isGrid, today]);
@@ -46,6 +48,9 @@ export function AlbumFeed({ tab, query, onChangeTab }: AlbumFeedProps): ReactEle
       const note =
         index === 0 && unseenCount > 0 ? `${unseenCount} new since your last visit` : undefined;
       return <SectionHeader title={row.title} note={note} isFirst={isGrid || index === 0} />;
+    }
+    if (row.kind === 'wideAlbum') {
+      return <WideAlbumTile album={row.album} isUnseen={unseenAlbumIds.includes(row.album.id)} />;
     }
     const albumProps = row.albums.map(album => ({
       album,

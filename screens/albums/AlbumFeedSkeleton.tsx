@@ -6,13 +6,12 @@ import {
   SkeletonBlock,
   SkeletonLines,
 } from '../../components/states/skeletons';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectAlbumLayout } from '../../store/albums/albumFeedSlice';
 import { Fill, Row } from '../../theme/primitives';
+import { useAlbumLayout } from './useAlbumLayout';
 
 export function AlbumFeedSkeleton(): ReactElement {
-  const layout = useAppSelector(selectAlbumLayout);
-  if (layout === 'list') {
+  const { isGrid } = useAlbumLayout();
+  if (!isGrid) {
     return <RowsSkeleton />;
   }
   return (

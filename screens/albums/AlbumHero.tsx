@@ -51,15 +51,21 @@ export function AlbumHero({ album }: { album: Album }): ReactElement {
         <AppText role="heading" variant={getTitleVariant(album.title)} align="center">
           {album.title}
         </AppText>
-        <Artists $gap={16}>
-          {artists.map(artist => (
+        <Artists $gap={4}>
+          {artists.map((artist, index) => (
             <ArtistLink
               key={artist.id}
               role="link"
+              aria-label={artist.name}
               onPress={() => navigation.navigate('Artist', { artistId: artist.id })}
             >
               <AppText variant="bodyStrong" color="accent" align="center">
                 {artist.name}
+                {index < artists.length - 1 && (
+                  <AppText variant="bodyStrong" color="textSecondary">
+                    ,
+                  </AppText>
+                )}
               </AppText>
             </ArtistLink>
           ))}

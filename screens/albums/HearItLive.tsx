@@ -51,7 +51,7 @@ function LiveSlotRow({ slot }: { slot: ScheduledSlot }): ReactElement {
       <Artwork id={performance.id} name={performance.title} imageUrl={imageUrl} width={48} />
       <Fill>
         <AppText variant="bodyStrong">{`${formatEventDay(slot.startAt, today)} ${formatTime(slot.startAt)}`}</AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
           {festival
             ? joinDetails(festival.name, slot.stage)
             : joinDetails(venue?.name, venue?.city)}

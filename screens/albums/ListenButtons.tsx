@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { FilledButton, OutlineButton } from '../../components/controls/buttons';
+import { FilledButton, OutlineButton, TextButton } from '../../components/controls/buttons';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { isReleased } from '../../domain/albums';
+import { formatCount } from '../../formatters/text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenExternalUrl } from '../../hooks/useOpenExternalUrl';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { Album } from '../../services/api/types';
 import { selectToday } from '../../store/deviceSlice';
 import { selectStreamingService, updatePreferences } from '../../store/preferencesSlice';
-import { Fill, Row } from '../../theme/primitives';
+import { Column, Fill, Row } from '../../theme/primitives';
 
 export function ListenButtons({ album }: { album: Album }): ReactElement | null {
   const dispatch = useAppDispatch();
@@ -15,6 +17,7 @@ export function ListenButtons({ album }: { album: Album }): ReactElement | null 
   const preferredService = useAppSelector(selectStreamingService)?.toLowerCase();
   const isAlbumReleased = useAppSelector(state => isReleased(album, selectToday(state)));
   const [isChoosing, setIsChoosing] = useState(false);
+  const isNarrow = useIsNarrow();
 
   const { links } = album;
   const mainLink = links.find(link => link.label.toLowerCase() === preferredService) ?? links[0];
@@ -22,19 +25,28 @@ export function ListenButtons({ album }: { album: Album }): ReactElement | null 
     return null;
   }
   const verb = isAlbumReleased ? 'Listen' : 'Pre-save';
+  const otherLinkCount = links.length - 1;
   return (
-    <Row $gap={8}>
-      <Fill>
-        <FilledButton
-          icon={isAlbumReleased ? 'play' : 'bookmark-outline'}
-          label={`${verb} on ${mainLink.label}`}
-          onPress={() => openExternalUrl(mainLink.url)}
-        />
-      </Fill>
-      {links.length > 1 && (
-        <OutlineButton
-          label={`${links.length - 1} more`}
-          style={{ alignSelf: 'stretch' }}
+    <Column>
+      <Row $gap={8}>
+        <Fill>
+          <FilledButton
+            icon={isAlbumReleased ? 'play' : 'bookmark-outline'}
+            label={`${verb} on ${mainLink.label}`}
+            onPress={() => openExternalUrl(mainLink.url)}
+          />
+        </Fill>
+        {otherLinkCount > 0 && !isNarrow && (
+          <OutlineButton
+            label={`${otherLinkCount} more`}
+            style={{ alignSelf: 'stretch' }}
+            onPress={() => setIsChoosing(true)}
+          />
+        )}
+      </Row>
+      {otherLinkCount > 0 && isNarrow && (
+        <TextButton
+          label={formatCount(otherLinkCount, 'more service')}
           onPress={() => setIsChoosing(true)}
         />
       )}
@@ -50,6 +62,6 @@ export function ListenButtons({ album }: { album: Album }): ReactElement | null 
         }}
         onClose={() => setIsChoosing(false)}
       />
-    </Row>
+    </Column>
   );
 }

@@ -6,20 +6,21 @@ import { TabHeader } from '../../components/layout/headers';
 import { ListToolbar } from '../../components/lists/ListToolbar';
 import { CatalogGate } from '../../components/states/commonStates';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectAlbumLayout, setAlbumLayout } from '../../store/albums/albumFeedSlice';
+import { useAppDispatch } from '../../hooks/useStore';
+import { setAlbumLayout } from '../../store/albums/albumFeedSlice';
 import { Screen } from '../../theme/primitives';
 import { AlbumFeed } from './AlbumFeed';
 import { AlbumFeedSkeleton } from './AlbumFeedSkeleton';
 import { AlbumFilterChips } from './AlbumFilterChips';
 import type { ReleaseTab } from './useAlbumFeed';
+import { useAlbumLayout } from './useAlbumLayout';
 import { useMarkAlbumsSeen } from './useMarkAlbumsSeen';
 
 const TAB_OPTIONS = createOptions<ReleaseTab>({ released: 'Released', comingSoon: 'Coming soon' });
 
 export function NewAlbumsScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const isGrid = useAppSelector(selectAlbumLayout) === 'grid';
+  const { isGrid, canShowGrid } = useAlbumLayout();
   const [tab, setTab] = useState<ReleaseTab>('released');
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
@@ -34,11 +35,13 @@ export function NewAlbumsScreen(): ReactElement {
           label={isSearching ? 'Close search' : 'Search albums'}
           onPress={() => setQuery(isSearching ? null : '')}
         />
-        <IconButton
-          icon={isGrid ? 'view-list-outline' : 'view-grid-outline'}
-          label={isGrid ? 'Show as a list' : 'Show as a grid'}
-          onPress={() => dispatch(setAlbumLayout(isGrid ? 'list' : 'grid'))}
-        />
+        {canShowGrid && (
+          <IconButton
+            icon={isGrid ? 'view-list-outline' : 'view-grid-outline'}
+            label={isGrid ? 'Show as a list' : 'Show as a grid'}
+            onPress={() => dispatch(setAlbumLayout(isGrid ? 'list' : 'grid'))}
+          />
+        )}
       </TabHeader>
       <UnderlineTabs options={TAB_OPTIONS} value={tab} onChange={setTab} />
       <ListToolbar

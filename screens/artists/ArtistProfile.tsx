@@ -81,7 +81,7 @@ export function ArtistProfile({ artist, ...scrollProps }: ArtistProfileProps): R
       keyExtractor={row => (row.kind === 'show' ? row.slot.id : row.kind)}
       getItemType={row => row.kind}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<SyncRefreshControl />}
+      refreshControl={<SyncRefreshControl isBehindHeader />}
       onEndReached={pastSlots.loadNextPage}
       ListHeaderComponent={
         <>

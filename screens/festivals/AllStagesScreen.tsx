@@ -33,7 +33,7 @@ function AllStages({
 
   return (
     <Screen>
-      <StackHeader title={festival.name}>
+      <StackHeader title={festival.name} hasDivider={false}>
         <FinderButton
           day={day}
           onSelect={selectedTarget => {

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Badge } from '../../components/controls/Badge';
 import { TextButton } from '../../components/controls/buttons';
 import { FestivalDayChips } from '../../components/festivals/FestivalDayChips';
 import { TimeZoneNote } from '../../components/festivals/TimeZoneNote';
+import { InsetWarningCard } from '../../components/states/WarningCard';
 import { listDates } from '../../domain/dates';
 import { formatWeekdayDay } from '../../formatters/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { SCREEN_MARGIN } from '../../theme/metrics';
-import { Fill, Inset, Row } from '../../theme/primitives';
+import { COMPACT_MAX_FONT_SCALE, SCREEN_MARGIN } from '../../theme/metrics';
+import { Fill, Row } from '../../theme/primitives';
+import { ScrollerEdge } from './ScrollerEdge';
 import type { FestivalDay } from './useFestivalDay';
 
 interface DayBarProps {
@@ -29,18 +30,18 @@ export function DayBar({ day, onDateChange }: DayBarProps): ReactElement {
           <FestivalDayChips dates={listDates(festival)} value={date} onChange={onDateChange} />
         </Fill>
         {performance && (
-          <DayLink
-            label={linkLabel}
-            aria-label={`${linkLabel} for ${formatWeekdayDay(date)}`}
-            onPress={() => navigation.navigate('Performance', { performanceId: performance.id })}
-          />
+          <>
+            <ScrollerEdge />
+            <DayLink
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              label={linkLabel}
+              aria-label={`${linkLabel} for ${formatWeekdayDay(date)}`}
+              onPress={() => navigation.navigate('Performance', { performanceId: performance.id })}
+            />
+          </>
         )}
       </Row>
-      {isCancelled && (
-        <Inset>
-          <Badge icon="cancel" label="This day is cancelled" tone="error" />
-        </Inset>
-      )}
+      {isCancelled && <InsetWarningCard icon="cancel" title="This day is cancelled" tone="error" />}
       <TimeZoneNote festival={festival} />
     </>
   );

@@ -14,6 +14,7 @@ import { selectVenuesById } from '../../store/catalog/catalogSelectors';
 import { selectToday } from '../../store/deviceSlice';
 import { AppText } from '../../theme/AppText';
 import {
+  COMPACT_MAX_FONT_SCALE,
   getTitleVariant,
   HEADER_HEIGHT,
   MIN_TARGET_SIZE,
@@ -22,7 +23,6 @@ import {
 
 /** Fits three lines of the title and the line below it. */
 const TEXT_AREA_HEIGHT = 150;
-const MAX_FONT_SCALE = 1.3;
 
 interface HeroSize {
   height: number;
@@ -33,7 +33,9 @@ interface HeroSize {
 export function useHeroSize(): HeroSize {
   const { top } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const collapsibleHeight = Math.round(TEXT_AREA_HEIGHT * clamp(fontScale, 1, MAX_FONT_SCALE));
+  const collapsibleHeight = Math.round(
+    TEXT_AREA_HEIGHT * clamp(fontScale, 1, COMPACT_MAX_FONT_SCALE),
+  );
   return { height: top + HEADER_HEIGHT + collapsibleHeight, collapsibleHeight };
 }
 
@@ -67,7 +69,8 @@ export const FestivalHero = memo(function FestivalHero({
           role="heading"
           variant={getTitleVariant(name)}
           numberOfLines={3}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.titleText}
         >
           {name}
         </AppText>
@@ -76,7 +79,7 @@ export const FestivalHero = memo(function FestivalHero({
         <AppText
           variant="caption"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.dates}
         >
           {`${formatEventDates(festival, today)}${venueName ? ' ·' : ''}`}
@@ -87,7 +90,7 @@ export const FestivalHero = memo(function FestivalHero({
               variant="captionStrong"
               color="accent"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {venueName}
             </AppText>
@@ -108,7 +111,9 @@ const VenueLink = styled(Touchable)`
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   nonInteractive: { pointerEvents: 'none' },
-  title: { marginBottom: -8, paddingTop: 56, paddingHorizontal: SCREEN_MARGIN },
+  title: { marginBottom: -8, paddingHorizontal: SCREEN_MARGIN },
+  // A margin, because Yoga leaves the parent's padding out of the gradient's percentage height.
+  titleText: { marginTop: 56 },
   facts: {
     height: MIN_TARGET_SIZE,
     flexDirection: 'row',

@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { DEEP_LINK_PREFIX } from '../../domain/deepLinks';
 import { buildFestival, buildVenue } from '../../test/builders';
+import { interceptNextRequest } from '../../test/createTestPhone';
 import {
   buildSet,
   buildSetCatalog,
   getFestivalInstant,
   SATURDAY,
 } from '../../test/festivalBuilders';
-import { enterText, pressControl, renderApp } from '../../test/renderApp';
+import { enterText, pressControl, renderApp, settleApp } from '../../test/renderApp';
 
 const PATH = 'festivals/festival-1';
 const sets = [
@@ -142,4 +144,35 @@ test('shows not found for an unknown festival', async () => {
   await renderApp('festivals/festival-2');
 
   expect(screen.getByText('We can’t find this festival')).toBeVisible();
+});
+
+describe('a festival published since the last sync', () => {
+  async function publishFestival() {
+    const phone = await renderApp('', { catalog: { artists: catalog.artists } });
+    Object.assign(phone.server.catalog, catalog);
+    return phone;
+  }
+
+  function openFestival(phone) {
+    return settleApp(() => phone.device.notificationPresses.emit(DEEP_LINK_PREFIX + PATH));
+  }
+
+  test('shows its sets before a sync completes', async () => {
+    const phone = await publishFestival();
+    interceptNextRequest(
+      phone,
+      request => request.path === '/catalog/changes',
+      () => new Promise(() => undefined),
+    );
+
+    await openFestival(phone);
+
+    expect(getSetRow(/^Paper Harbor/)).toBeVisible();
+  });
+
+  test('is synced so that its sets can be picked', async () => {
+    await openFestival(await publishFestival());
+
+    expect(screen.getByRole('button', { name: 'Add Paper Harbor to my timetable' })).toBeVisible();
+  });
 });

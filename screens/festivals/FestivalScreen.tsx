@@ -12,10 +12,12 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { selectFestivalPickCount } from '../../store/timetable/timetableSelectors';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/metrics';
 import { Divider, Fill, Row, Screen } from '../../theme/primitives';
 import { DayBar } from './DayBar';
 import { FestivalHero, useHeroSize } from './FestivalHero';
 import { FinderButton } from './finder/FinderButton';
+import { ScrollerEdge } from './ScrollerEdge';
 import { StagePager } from './stagePages/StagePager';
 import { StageTabs } from './stagePages/StageTabs';
 import { useCollapsingHero } from './stagePages/useCollapsingHero';
@@ -29,6 +31,7 @@ function MyTimetableBar({ festivalId, date }: { festivalId: string; date: string
     <BottomBar>
       <FilledButton
         label={joinDetails('My timetable', pickCount > 0 && formatCount(pickCount, 'pick'))}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         onPress={() => navigation.navigate('MyTimetable', { festivalId, date })}
       />
     </BottomBar>
@@ -71,7 +74,7 @@ function FestivalDetail({
             <Fill>
               <StageTabs day={day} selectedIndex={lineupIndex} onStageChange={selectStage} />
             </Fill>
-            <TabSeparator />
+            <ScrollerEdge />
             <FinderButton
               day={day}
               onSelect={({ slotId, ...params }) => {
@@ -120,12 +123,6 @@ const PinnedControls = styled.View`
 
 const TabRow = styled(Row)`
   padding-right: 14px;
-`;
-
-const TabSeparator = styled(Divider)`
-  width: 1px;
-  height: 24px;
-  margin-right: 4px;
 `;
 
 const styles = StyleSheet.create({

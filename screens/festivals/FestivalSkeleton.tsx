@@ -3,15 +3,21 @@ import type { ReactElement } from 'react';
 import { Skeleton, SkeletonBlock } from '../../components/states/skeletons';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { Fill, Row } from '../../theme/primitives';
+import { useHeroSize } from './FestivalHero';
 
 export function FestivalSkeleton(): ReactElement {
+  const { collapsibleHeight } = useHeroSize();
   return (
     <Skeleton>
-      <SkeletonBlock width="75%" height={36} />
-      <SkeletonBlock width="50%" height={14} />
+      <SkeletonBlock height={collapsibleHeight - 16} />
       <Row $gap={8}>
         {range(3).map(index => (
           <SkeletonBlock key={index} width={64} height={36} />
+        ))}
+      </Row>
+      <Row $gap={24}>
+        {range(3).map(index => (
+          <SkeletonBlock key={index} width={80} height={32} />
         ))}
       </Row>
       {range(6).map(index => (

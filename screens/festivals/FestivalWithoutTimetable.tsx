@@ -31,7 +31,7 @@ export function FestivalWithoutTimetable({ festival, days }: FestivalTimetable):
 
   return (
     <Screen>
-      <ScrollView {...scrollProps} refreshControl={<SyncRefreshControl />}>
+      <ScrollView {...scrollProps} refreshControl={<SyncRefreshControl isBehindHeader />}>
         <FestivalHero festival={festival} />
         <OfflineBanner />
         <MessageState

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { MessageState } from '../../components/states/MessageState';
 import { findOtherDateWithSets } from '../../domain/stageLineups';
 import { formatWeekdayDay, formatWeekdayDayMonth } from '../../formatters/dates';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectNow } from '../../store/deviceSlice';
 import type { FestivalDay } from './useFestivalDay';
 
 interface NoSetsStateProps {
@@ -12,7 +14,9 @@ interface NoSetsStateProps {
 }
 
 export function NoSetsState({ day, stage, onDateChange }: NoSetsStateProps): ReactElement {
-  const otherDate = findOtherDateWithSets(day.days, day.date, stage);
+  const otherDate = useAppSelector(state =>
+    findOtherDateWithSets(day.days, day.date, selectNow(state), stage),
+  );
   const hasSets = day.lineups.some(lineup => lineup.slots.length > 0);
   return (
     <MessageState

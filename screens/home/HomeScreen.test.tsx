@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { buildPerformance, buildVenue } from '../../test/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { buildAlbum, buildPerformance, buildVenue } from '../../test/builders';
 import { pressControl, renderApp, restartApp, settleApp } from '../../test/renderApp';
 
 const twoCityCatalog = {
@@ -71,4 +72,30 @@ test('returns to all cities when the city’s chip is pressed', async () => {
   await pressControl('Only Wexmouth', 'checkbox');
 
   expect(screen.getByText('Friday Session')).toBeVisible();
+});
+
+test('pull to refresh loads a show that was published since the last sync', async () => {
+  const phone = await renderApp('');
+  phone.server.catalog.performances.push(buildPerformance());
+
+  await settleApp(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+
+  expect(screen.getByText('Friday Session')).toBeVisible();
+});
+
+test('opens an album from the New albums section', async () => {
+  await renderApp('', { catalog: { albums: [buildAlbum()] } });
+
+  await pressControl(/Slow Ferry/);
+
+  expect(screen.getByRole('heading', { name: 'Slow Ferry' })).toBeVisible();
+});
+
+test.each([
+  ['has a New albums section for a release 29 days old', '2027-04-15', 1],
+  ['has no New albums section for a release 30 days old', '2027-04-14', 0],
+])('%s', async (_name, releaseDate, expectedCount) => {
+  await renderApp('', { catalog: { albums: [buildAlbum({ releaseDate })] } });
+
+  expect(screen.queryAllByText('New albums')).toHaveLength(expectedCount);
 });

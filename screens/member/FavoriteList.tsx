@@ -7,6 +7,7 @@ import { BottomSpacer } from '../../components/layout/BottomBar';
 import { SectionHeader } from '../../components/lists/SectionHeader';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { PerformanceRow } from '../../components/performances/PerformanceRow';
+import { MemberDataGate } from '../../components/states/MemberDataGate';
 import { RowsSkeleton } from '../../components/states/skeletons';
 import { VenueRow } from '../../components/venues/VenueRow';
 import { useAppSelector } from '../../hooks/useStore';
@@ -15,7 +16,6 @@ import {
   selectCurrentFavorites,
   selectFavoriteShowsByPeriod,
 } from '../../store/account/favoriteSelectors';
-import { selectIsSyncing } from '../../store/sync/syncSlice';
 import { FavoritesEmptyState } from './FavoritesEmptyState';
 
 /** A string is a section heading. */
@@ -44,7 +44,6 @@ function buildSection(heading: string, favorites: Favorite[]): FavoriteRow[] {
 export function FavoriteList({ targetType }: Pick<Favorite, 'targetType'>): ReactElement {
   const favorites = useAppSelector(selectCurrentFavorites);
   const shows = useAppSelector(selectFavoriteShowsByPeriod);
-  const isLoading = useAppSelector(state => favorites.length === 0 && selectIsSyncing(state));
   const rows = useMemo(
     () =>
       targetType === 'performance'
@@ -63,7 +62,9 @@ export function FavoriteList({ targetType }: Pick<Favorite, 'targetType'>): Reac
       contentContainerStyle={styles.content}
       refreshControl={<SyncRefreshControl />}
       ListEmptyComponent={
-        isLoading ? <RowsSkeleton /> : <FavoritesEmptyState targetType={targetType} />
+        <MemberDataGate subject="your favorites" skeleton={<RowsSkeleton />}>
+          <FavoritesEmptyState targetType={targetType} />
+        </MemberDataGate>
       }
       ListFooterComponent={BottomSpacer}
     />

@@ -44,7 +44,7 @@ function FavoriteTabs(): ReactElement {
 export function FavoritesScreen(): ReactElement {
   return (
     <Screen>
-      <StackHeader title="Favorites" />
+      <StackHeader title="Favorites" hasDivider={false} />
       <MemberGate
         icon="star-outline"
         title="Sign in to see your favorites"

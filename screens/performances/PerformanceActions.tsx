@@ -1,12 +1,14 @@
 import { chunk, compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { ActionTile } from '../../components/controls/ActionTile';
-import { canAttendShow } from '../../domain/performances';
+import { canAttendShow, getShowPhase } from '../../domain/performances';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
+import { selectShowTicketId } from '../../store/account/ticketSelectors';
+import { selectIsEventSaved } from '../../store/calendarEvents/calendarEventsSlice';
 import { selectNow } from '../../store/deviceSlice';
 import { Inset } from '../../theme/primitives';
 import { ReminderActionTile } from '../reminders/ReminderActionTile';
@@ -16,14 +18,23 @@ import { CalendarActionTile } from '../timetable/CalendarActionTile';
 /** The screen width that four tiles in one row need at the default text size. */
 const MIN_FOUR_COLUMN_WIDTH = 350;
 
-export function PerformanceActions({ performance }: { performance: Performance }): ReactElement {
+export function PerformanceActions({
+  performance,
+}: {
+  performance: Performance;
+}): ReactElement | null {
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const canAttend = useAppSelector(state => canAttendShow(performance, selectNow(state)));
+  const isNarrow = useIsNarrow(MIN_FOUR_COLUMN_WIDTH);
+  const now = useAppSelector(selectNow);
+  const ticketId = useAppSelector(state => selectShowTicketId(state, performance.id));
+  const isEventSaved = useAppSelector(state => selectIsEventSaved(state, performance.id));
+  const showPhase = getShowPhase(performance, now);
+  const isCancelled = showPhase === 'cancelled';
+  const hasCalendarTile = isCancelled ? isEventSaved : canAttendShow(performance, now);
   const tiles = compact([
-    canAttend && <ReminderActionTile key="reminder" performance={performance} />,
-    <TicketActionTile key="ticket" performance={performance} />,
-    canAttend && <CalendarActionTile key="calendar" performance={performance} />,
+    showPhase === 'upcoming' && <ReminderActionTile key="reminder" performance={performance} />,
+    (!isCancelled || ticketId) && <TicketActionTile key="ticket" performance={performance} />,
+    hasCalendarTile && <CalendarActionTile key="calendar" performance={performance} />,
     performance.hasSetlist && (
       <ActionTile
         key="setlist"
@@ -33,8 +44,10 @@ export function PerformanceActions({ performance }: { performance: Performance }
       />
     ),
   ]);
-  const needsTwoRows = tiles.length === 4 && width < MIN_FOUR_COLUMN_WIDTH * fontScale;
-  const rows = needsTwoRows ? chunk(tiles, 2) : [tiles];
+  if (tiles.length === 0) {
+    return null;
+  }
+  const rows = tiles.length === 4 && isNarrow ? chunk(tiles, 2) : [tiles];
 
   return (
     <Container $gap={8}>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Icon } from '../../components/controls/Icon';
+import { Icon, type IconName } from '../../components/controls/Icon';
 import { MenuRow } from '../../components/lists/MenuRow';
+import { canAttendShow } from '../../domain/performances';
 import {
   formatEventDates,
   formatShowTimes,
+  formatTicketSale,
   formatVenueClockNote,
 } from '../../formatters/performances';
 import { joinDetails } from '../../formatters/text';
@@ -12,9 +14,34 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFestival, useVenue } from '../../hooks/useEntities';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
-import { selectToday } from '../../store/deviceSlice';
+import { selectNow, selectToday } from '../../store/deviceSlice';
 import { AppText } from '../../theme/AppText';
 import { Divider, Fill, Inset, Row } from '../../theme/primitives';
+
+interface FactRowProps {
+  icon: IconName;
+  title: string;
+  note?: string | null;
+}
+
+function FactRow({ icon, title, note }: FactRowProps): ReactElement {
+  return (
+    <>
+      <FactContent $gap={12}>
+        <Icon name={icon} color="textSecondary" />
+        <Fill>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {note ? (
+            <AppText variant="caption" color="textSecondary">
+              {note}
+            </AppText>
+          ) : null}
+        </Fill>
+      </FactContent>
+      <Divider />
+    </>
+  );
+}
 
 function FestivalRow(params: { festivalId: string; date?: string }): ReactElement | null {
   const navigation = useAppNavigation();
@@ -33,29 +60,20 @@ function FestivalRow(params: { festivalId: string; date?: string }): ReactElemen
   );
 }
 
-/** When and where the show is, and the festival that it belongs to. */
+/** When and where the show is, the festival that it belongs to, and its price. */
 export function PerformanceFacts({ performance }: { performance: Performance }): ReactElement {
-  const { venueId, festivalId, festivalDate, startAt } = performance;
+  const { venueId, festivalId, festivalDate, startAt, priceText } = performance;
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   const loadableVenue = useVenue(venueId);
   const venue = loadableVenue.status === 'ready' ? loadableVenue.entity : undefined;
   const clockNote = venue && formatVenueClockNote(startAt, venue.timeZone);
+  const now = useAppSelector(selectNow);
+  const saleNote = canAttendShow(performance, now) ? formatTicketSale(performance, now) : null;
 
   return (
     <Inset>
-      <TimeRow $gap={12}>
-        <Icon name="clock-outline" color="textSecondary" />
-        <Fill>
-          <AppText variant="bodyStrong">{formatShowTimes(performance, today)}</AppText>
-          {clockNote ? (
-            <AppText variant="caption" color="textSecondary">
-              {clockNote}
-            </AppText>
-          ) : null}
-        </Fill>
-      </TimeRow>
-      <Divider />
+      <FactRow icon="clock-outline" title={formatShowTimes(performance, today)} note={clockNote} />
       {venue && (
         <MenuRow
           icon="map-marker-outline"
@@ -65,10 +83,13 @@ export function PerformanceFacts({ performance }: { performance: Performance }):
         />
       )}
       {festivalId ? <FestivalRow festivalId={festivalId} date={festivalDate ?? undefined} /> : null}
+      {priceText || saleNote ? (
+        <FactRow icon="tag-outline" title={priceText || 'Tickets'} note={saleNote} />
+      ) : null}
     </Inset>
   );
 }
 
-const TimeRow = styled(Row)`
+const FactContent = styled(Row)`
   padding: 14px 0;
 `;

@@ -6,6 +6,7 @@ import {
   buildFestivalDay,
   buildPerformance,
   buildSlot,
+  buildTicket,
 } from '../../test/builders';
 import { pressControl, renderApp, settleApp, syncApp } from '../../test/renderApp';
 
@@ -36,7 +37,7 @@ test.each([
 });
 
 test.each([
-  ['changed', 'The time has changed'],
+  ['changed', 'Now starts at 19:30.'],
   ['cancelled', 'This show is cancelled'],
 ])('explains a %s show', async (status, expectedText) => {
   await renderPerformance({ status });
@@ -46,7 +47,12 @@ test.each([
 
 test.each([
   ['an upcoming show', {}, ['Remind me', 'Add ticket', 'Calendar', 'Get tickets']],
-  ['a cancelled show', { status: 'cancelled' }, ['Add ticket']],
+  ['a cancelled show', { status: 'cancelled' }, []],
+  [
+    'a show that has started',
+    { startAt: '2027-05-14T18:00:00.000Z' },
+    ['Add ticket', 'Calendar', 'Get tickets'],
+  ],
   [
     'an ended show with a setlist',
     { startAt: '2027-01-08T19:00:00.000Z', endAt: '2027-01-08T22:00:00.000Z', hasSetlist: true },
@@ -55,7 +61,7 @@ test.each([
 ])('offers the actions of %s', async (_name, fields, expectedLabels) => {
   await renderPerformance({ ticketUrl, ...fields });
 
-  const labels = screen.getAllByText(/^(Remind me|Add ticket|Calendar|Setlist|Get tickets)$/);
+  const labels = screen.queryAllByText(/^(Remind me|Add ticket|Calendar|Setlist|Get tickets)$/);
   expect(labels.map(label => label.props.children)).toEqual(expectedLabels);
 });
 
@@ -92,4 +98,47 @@ test('shows the not-found state when an open show is unpublished', async () => {
   await syncApp(phone);
 
   expect(screen.getByText('We can’t find this show')).toBeVisible();
+});
+
+test('shows the whole price text and the sale time', async () => {
+  await renderPerformance({
+    priceText: '$18 · $22 at the door',
+    ticketOpenAt: '2027-04-02T10:00:00.000Z',
+  });
+
+  expect(screen.getByText('$18 · $22 at the door')).toBeVisible();
+  expect(screen.getByText('On sale since 2 Apr, 10:00')).toBeVisible();
+});
+
+describe('after a cancellation', () => {
+  function renderAsMember() {
+    return renderApp('performances/performance-1', {
+      user: {},
+      catalog: { performances: [buildPerformance()] },
+    });
+  }
+
+  function cancelShow(phone) {
+    phone.server.catalog.performances = [buildPerformance({ status: 'cancelled' })];
+    return syncApp(phone);
+  }
+
+  test('a ticket holder can still open the ticket', async () => {
+    const phone = await renderAsMember();
+    phone.account.tickets.set('ticket-1', buildTicket());
+
+    await cancelShow(phone);
+
+    expect(screen.getByText('My ticket')).toBeVisible();
+  });
+
+  test('the calendar event can be removed', async () => {
+    const phone = await renderAsMember();
+    await pressControl('Add to calendar');
+    await cancelShow(phone);
+
+    await pressControl('Remove from calendar');
+
+    expect(phone.device.getState().calendarEvents).toEqual([]);
+  });
 });

@@ -31,7 +31,7 @@ export function PerformanceScreen({ route }: ScreenProps<'Performance'>): ReactE
   const performance = loadable.entity;
   return (
     <Screen>
-      <ScrollView {...scrollProps} refreshControl={<SyncRefreshControl />}>
+      <ScrollView {...scrollProps} refreshControl={<SyncRefreshControl isBehindHeader />}>
         <PerformanceHero performance={performance} artworkHeight={artworkHeight} />
         <OfflineBanner />
         <StatusNotice performance={performance} />

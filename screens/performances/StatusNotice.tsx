@@ -2,34 +2,39 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { WarningCard } from '../../components/states/WarningCard';
 import { getShowPhase } from '../../domain/performances';
+import { formatAtTime } from '../../formatters/reminders';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
-import { selectNow } from '../../store/deviceSlice';
+import { selectNow, selectToday } from '../../store/deviceSlice';
 import { SCREEN_MARGIN } from '../../theme/metrics';
-
-const NOTICES = {
-  changed: {
-    icon: 'clock-alert-outline',
-    tone: 'warning',
-    title: 'The time has changed',
-    message: 'The times below are the new ones.',
-  },
-  cancelled: {
-    icon: 'cancel',
-    tone: 'error',
-    title: 'This show is cancelled',
-    message: 'Ask your ticket seller about a refund.',
-  },
-} as const;
 
 /** Explains a cancellation, or a time change until the show ends. */
 export function StatusNotice({ performance }: { performance: Performance }): ReactElement | null {
   const showPhase = useAppSelector(state => getShowPhase(performance, selectNow(state)));
+  const today = useAppSelector(selectToday);
   if (performance.status === 'scheduled' || showPhase === 'ended') {
     return null;
   }
 
-  return <NoticeCard {...NOTICES[performance.status]} />;
+  if (showPhase === 'cancelled') {
+    return (
+      <NoticeCard
+        icon="cancel"
+        tone="error"
+        title="This show is cancelled"
+        message="Ask your ticket seller about a refund."
+      />
+    );
+  }
+
+  const verb = showPhase === 'upcoming' ? 'Now starts' : 'Started';
+  return (
+    <NoticeCard
+      icon="clock-alert-outline"
+      title="The time has changed"
+      message={`${verb} ${formatAtTime(performance.startAt, today)}.`}
+    />
+  );
 }
 
 const NoticeCard = styled(WarningCard)`

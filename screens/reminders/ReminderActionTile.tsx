@@ -5,11 +5,9 @@ import { buildPerformanceTarget } from '../../domain/scheduleTargets';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
 import { selectTargetCatalog } from '../../store/catalog/catalogSelectors';
-import { selectNow } from '../../store/deviceSlice';
 
 export function ReminderActionTile({ performance }: { performance: Performance }): ReactElement {
   const target = buildPerformanceTarget(performance, useAppSelector(selectTargetCatalog));
-  const hasStarted = useAppSelector(state => target.startAt <= selectNow(state));
   const { icon, leadText, accessibleName, openChooser } = useReminderControl(target);
   return (
     <ActionTile
@@ -17,7 +15,6 @@ export function ReminderActionTile({ performance }: { performance: Performance }
       label={leadText ?? 'Remind me'}
       aria-label={leadText ? accessibleName : undefined}
       isActive={leadText !== null}
-      disabled={hasStarted || target.isCancelled}
       onPress={openChooser}
     />
   );

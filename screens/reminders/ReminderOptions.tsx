@@ -63,7 +63,7 @@ export function ReminderOptions({ target }: { target: ScheduleTarget }): ReactEl
               <RadioRow
                 key={leadMin}
                 label={formatLeadTime(leadMin)}
-                detail={isAvailable ? formatTime(getFireAt(target, leadMin)) : 'Already passed'}
+                detail={isAvailable ? formatTime(getFireAt(target, leadMin)) : 'Passed'}
                 isSelected={leadMin === selectedLeadMin}
                 disabled={!isAvailable}
                 onPress={() => setPreferredLeadMin(leadMin)}

@@ -25,20 +25,13 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
     <MediaRow
       artwork={<Artwork id={id} name={title} imageUrl={imageUrl} width={60} />}
       overline={
-        <>
-          <AppText variant="captionStrong" color="accent">
-            {formatTime(fireAt)}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {`starts ${formatTime(startAt)}`}
-          </AppText>
-        </>
+        <AppText variant="captionStrong" color="accent">{`Starts ${formatTime(startAt)}`}</AppText>
       }
       title={title}
       subtitle={formatTargetLocation(reminder)}
       trailing={
         <BellMargin>
-          <ReminderBell target={reminder} />
+          <ReminderBell target={reminder} label={formatTime(fireAt)} />
         </BellMargin>
       }
       onPress={openTarget}

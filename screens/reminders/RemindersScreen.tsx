@@ -65,7 +65,7 @@ export function RemindersScreen(): ReactElement {
             <MessageState
               icon="alarm"
               title="No reminders set"
-              message="Tap Remind me on a show, or pick sets at a festival. Reminders need no signal."
+              message="Tap Remind me on a show, or pick sets at a festival. Reminders work even with no signal."
               action={calendarAction}
             />
           }

@@ -32,7 +32,7 @@ export function CachedResultsNotice({
       <Message accessible role="alert" aria-live="polite">
         <AppText variant="captionStrong">{reason}</AppText>
         <AppText variant="caption" color="textSecondary">
-          Saved results only
+          Some results may be missing
         </AppText>
       </Message>
       {status === 'failed' && <TextButton label="Retry" onPress={retry} />}

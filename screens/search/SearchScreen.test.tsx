@@ -72,7 +72,9 @@ test('labels the cached matches while the server is slow', async () => {
   await advanceTime(3000);
 
   expect(screen.getByText('Club Meridian')).toBeVisible();
-  expect(screen.getByRole('alert')).toHaveTextContent(/Still searching.*Saved results only/);
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /Still searching.*Some results may be missing/,
+  );
 });
 
 test('does not report "Nothing found." before the server answers', async () => {
@@ -104,7 +106,7 @@ test('searches the cache offline and says so', async () => {
   await enterText(FIELD_LABEL, 'sorlandet');
 
   expect(screen.getByText('Sørlandet')).toBeVisible();
-  expect(screen.getByRole('alert')).toHaveTextContent(/Offline.*Saved results only/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Offline.*Some results may be missing/);
 });
 
 test('sends an offline query on reconnect', async () => {

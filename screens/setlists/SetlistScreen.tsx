@@ -31,7 +31,11 @@ export function SetlistScreen({ route, navigation }: ScreenProps<'Setlist'>): Re
   const performanceLoadable = usePerformance(performanceId);
   const setlistsLoadable = getLoadable(catalogApi.useGetPerformanceSetlistsQuery(performanceId));
 
-  const unloadedProps = { subject: 'this setlist', skeleton: <SetlistSkeleton /> };
+  const unloadedProps = {
+    title: 'Setlist',
+    subject: 'this setlist',
+    skeleton: <SetlistSkeleton />,
+  };
   if (performanceLoadable.status !== 'ready') {
     return <UnloadedScreen {...performanceLoadable} {...unloadedProps} />;
   }

@@ -62,9 +62,10 @@ const Container = styled.View`
   margin: 0 ${SCREEN_MARGIN - ROW_PADDING}px;
 `;
 
+/** The right padding is the width of `ExpandableRow`'s chevron, so that MV buttons line up. */
 const StaticRow = styled(Row)`
   min-height: 52px;
-  padding: 0 ${ROW_PADDING}px;
+  padding: 0 ${MIN_TARGET_SIZE}px 0 ${ROW_PADDING}px;
 `;
 
 const StaticSummary = styled(Fill)`

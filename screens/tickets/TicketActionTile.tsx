@@ -4,17 +4,15 @@ import { DEEP_LINK_PREFIX } from '../../domain/deepLinks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
+import { selectShowTicketId } from '../../store/account/ticketSelectors';
 import { openDeepLink } from '../../store/deepLinkSlice';
-import { selectTickets } from '../../store/member/memberSelectors';
 import { requireMember } from '../../store/session/sessionThunks';
 
 /** Opens the member's ticket for `performance`, or the form that adds one. */
 export function TicketActionTile({ performance }: { performance: Performance }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const ticketId = useAppSelector(
-    state => selectTickets(state).find(ticket => ticket.performanceId === performance.id)?.id,
-  );
+  const ticketId = useAppSelector(state => selectShowTicketId(state, performance.id));
 
   function addTicket(): void {
     dispatch(

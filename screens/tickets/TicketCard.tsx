@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { Badge } from '../../components/controls/Badge';
 import { Icon } from '../../components/controls/Icon';
@@ -10,10 +11,14 @@ import { StatusBadge } from '../../components/performances/StatusBadge';
 import { showToast } from '../../components/states/toasts';
 import { formatShowStart } from '../../formatters/performances';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Ticket } from '../../services/api/types';
-import { selectIsTicketPending } from '../../store/account/ticketSelectors';
+import {
+  selectIsFestivalStillRunning,
+  selectIsTicketPending,
+} from '../../store/account/ticketSelectors';
 import { selectToday } from '../../store/deviceSlice';
 import { AppText } from '../../theme/AppText';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../theme/metrics';
@@ -24,19 +29,28 @@ import { ShowArtwork } from './ShowArtwork';
 function ShowSummary({ ticket }: { ticket: Ticket }): ReactElement {
   const today = useAppSelector(selectToday);
   const isPending = useAppSelector(state => selectIsTicketPending(state, ticket.id));
+  const isFestivalStillRunning = useAppSelector(state =>
+    selectIsFestivalStillRunning(state, ticket),
+  );
+  const isNarrow = useIsNarrow();
   const { title, venueName, status, isListed } = ticket.performance;
   return (
     <Summary $gap={12}>
-      <ShowArtwork show={ticket} width={76} />
+      <ShowArtwork show={ticket} width={isNarrow ? 56 : 76} />
       <Fill>
         <WrappingRow $gap={8}>
           <AppText variant="captionStrong" color="accent">
             {formatShowStart(ticket.performance, today)}
           </AppText>
           {isListed ? <StatusBadge status={status} /> : <Badge label="No longer listed" />}
+          {isFestivalStillRunning && <Badge label="Festival still on" />}
           {isPending && <Badge label="Pending" icon="cloud-upload-outline" tone="warning" />}
         </WrappingRow>
-        <AppText variant="heading" numberOfLines={3}>
+        <AppText
+          variant="heading"
+          numberOfLines={3}
+          style={isListed && status === 'cancelled' && styles.cancelled}
+        >
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
@@ -135,3 +149,5 @@ const Note = styled.View`
   border-top-width: 1px;
   border-top-color: ${({ theme }) => theme.colors.divider};
 `;
+
+const styles = StyleSheet.create({ cancelled: { textDecorationLine: 'line-through' } });

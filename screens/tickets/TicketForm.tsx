@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { ScrollView } from 'react-native';
 import type { z } from 'zod';
 import { FilledButton } from '../../components/controls/buttons';
 import { FormTextField } from '../../components/inputs/TextField';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { FormContent } from '../../components/layout/FormContent';
+import { FormScrollView } from '../../components/layout/FormScrollView';
 import { DiscardEditsGuard } from '../../components/sheets/DiscardEditsGuard';
 import { ticketSchema } from '../../domain/memberForms';
 import type { TicketShow } from '../../domain/tickets';
@@ -64,7 +64,7 @@ export function TicketForm({
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <FormScrollView>
         <FormContent $gap={16}>
           <ShowField
             show={showField.value}
@@ -100,7 +100,7 @@ export function TicketForm({
             placeholder="Optional: who’s coming, where to meet"
           />
         </FormContent>
-      </ScrollView>
+      </FormScrollView>
       <BottomBar>
         <FilledButton label="Save ticket" onPress={() => void saveTicket()} />
       </BottomBar>

@@ -8,7 +8,8 @@ import { BottomSpacer } from '../../components/layout/BottomBar';
 import { StackHeader } from '../../components/layout/headers';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { SessionExpiredCard } from '../../components/states/SessionExpiredCard';
-import { CatalogGate, MemberGate } from '../../components/states/commonStates';
+import { MemberGate } from '../../components/states/commonStates';
+import { MemberDataGate } from '../../components/states/MemberDataGate';
 import { MessageState } from '../../components/states/MessageState';
 import { NoticeList } from '../../components/states/NoticeList';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
@@ -17,9 +18,8 @@ import type { TicketPeriod } from '../../domain/tickets';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTicketsByPeriod } from '../../store/account/ticketSelectors';
-import { selectIsMember, selectTickets } from '../../store/member/memberSelectors';
-import { selectIsSyncing } from '../../store/sync/syncSlice';
-import { Screen } from '../../theme/primitives';
+import { selectIsMember } from '../../store/member/memberSelectors';
+import { Divider, Screen } from '../../theme/primitives';
 import { TicketCard } from './TicketCard';
 
 const PERIOD_OPTIONS = createOptions<TicketPeriod>({ upcoming: 'Upcoming', past: 'Past' });
@@ -36,12 +36,6 @@ function TicketsSkeleton(): ReactElement {
 
 function TicketsEmptyState({ period }: { period: TicketPeriod }): ReactElement {
   const navigation = useAppNavigation();
-  const isLoading = useAppSelector(
-    state => selectTickets(state).length === 0 && selectIsSyncing(state),
-  );
-  if (isLoading) {
-    return <TicketsSkeleton />;
-  }
   return period === 'upcoming' ? (
     <MessageState
       icon="ticket-outline"
@@ -66,6 +60,7 @@ function TicketList(): ReactElement {
       <ChipRow>
         <OptionChips options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
       </ChipRow>
+      <Divider />
       <OfflineBanner />
       <FlashList
         key={period}
@@ -81,9 +76,9 @@ function TicketList(): ReactElement {
           </>
         }
         ListEmptyComponent={
-          <CatalogGate subject="your tickets" skeleton={<TicketsSkeleton />}>
+          <MemberDataGate subject="your tickets" skeleton={<TicketsSkeleton />}>
             <TicketsEmptyState period={period} />
-          </CatalogGate>
+          </MemberDataGate>
         }
         ListFooterComponent={BottomSpacer}
       />
@@ -96,7 +91,7 @@ export function TicketsScreen(): ReactElement {
   const isMember = useAppSelector(selectIsMember);
   return (
     <Screen>
-      <StackHeader title="My tickets">
+      <StackHeader title="My tickets" hasDivider={!isMember}>
         {isMember && (
           <IconButton
             icon="plus"

@@ -3,14 +3,27 @@ import { ActionTile } from '../../components/controls/ActionTile';
 import { buildPerformanceTarget } from '../../domain/scheduleTargets';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Performance } from '../../services/api/types';
-import { selectSavedEventsByTargetId } from '../../store/calendarEvents/calendarEventsSlice';
+import { selectIsEventSaved } from '../../store/calendarEvents/calendarEventsSlice';
+import { removeFromCalendar, saveToCalendar } from '../../store/calendarEvents/saveToCalendar';
 import { selectTargetCatalog } from '../../store/catalog/catalogSelectors';
-import { useSaveToCalendar } from './useSaveToCalendar';
+import { useCalendarUpdate } from './useCalendarUpdate';
 
 export function CalendarActionTile({ performance }: { performance: Performance }): ReactElement {
   const target = buildPerformanceTarget(performance, useAppSelector(selectTargetCatalog));
-  const isSaved = useAppSelector(state => target.id in selectSavedEventsByTargetId(state));
-  const saveToCalendar = useSaveToCalendar();
+  const isSaved = useAppSelector(state => selectIsEventSaved(state, target.id));
+  const updateCalendar = useCalendarUpdate();
+  if (target.isCancelled) {
+    return (
+      <ActionTile
+        icon="calendar-remove"
+        label="Remove from calendar"
+        onPress={() =>
+          void updateCalendar(removeFromCalendar([target.id]), 'Removed from your calendar')
+        }
+      />
+    );
+  }
+
   const successMessage = isSaved ? 'Updated in your calendar' : 'Added to your calendar';
   return (
     <ActionTile
@@ -18,8 +31,7 @@ export function CalendarActionTile({ performance }: { performance: Performance }
       label="Calendar"
       aria-label={isSaved ? 'Update in calendar' : 'Add to calendar'}
       isActive={isSaved}
-      disabled={target.isCancelled}
-      onPress={() => void saveToCalendar([target], successMessage)}
+      onPress={() => void updateCalendar(saveToCalendar([target]), successMessage)}
     />
   );
 }

@@ -9,15 +9,17 @@ import { formatCount } from '../../formatters/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Festival } from '../../services/api/types';
+import { removeFromCalendar, saveToCalendar } from '../../store/calendarEvents/saveToCalendar';
 import { selectTargetCatalog } from '../../store/catalog/catalogSelectors';
 import {
   selectDayPickedSlots,
+  selectDaySavedSlotIds,
   selectTimetableDate,
 } from '../../store/timetable/timetableSelectors';
-import { Screen } from '../../theme/primitives';
+import { Divider, Screen } from '../../theme/primitives';
 import { FestivalChooser } from './FestivalChooser';
 import { PickList } from './PickList';
-import { useSaveToCalendar } from './useSaveToCalendar';
+import { useCalendarUpdate } from './useCalendarUpdate';
 
 interface FestivalTimetableProps {
   festival: Festival;
@@ -34,12 +36,21 @@ export function FestivalTimetable({
   const date = useAppSelector(state => selectTimetableDate(state, festival, requestedDate));
   const slots = useAppSelector(state => selectDayPickedSlots(state, festival.id, date));
   const catalog = useAppSelector(selectTargetCatalog);
-  const saveToCalendar = useSaveToCalendar();
+  const savedSlotIds = useAppSelector(state => selectDaySavedSlotIds(state, festival.id, date));
+  const updateCalendar = useCalendarUpdate();
+  const hasScheduledPicks = slots.some(slot => slot.performance.status !== 'cancelled');
 
   function saveDay(): void {
-    void saveToCalendar(
-      slots.map(slot => buildSlotTarget(slot, catalog)),
+    void updateCalendar(
+      saveToCalendar(slots.map(slot => buildSlotTarget(slot, catalog))),
       `${formatCount(slots.length, 'set')} saved to your calendar`,
+    );
+  }
+
+  function removeDay(): void {
+    void updateCalendar(
+      removeFromCalendar(savedSlotIds),
+      `${formatCount(savedSlotIds.length, 'set')} removed from your calendar`,
     );
   }
 
@@ -49,12 +60,19 @@ export function FestivalTimetable({
 
   return (
     <Screen>
-      <StackHeader title="My timetable">
-        {slots.some(slot => slot.performance.status !== 'cancelled') && (
+      <StackHeader title="My timetable" hasDivider={false}>
+        {hasScheduledPicks && (
           <>
             <IconButton icon="calendar-plus" label="Add this day to calendar" onPress={saveDay} />
             <ShareButton subjectType="timetable" subjectId={festival.id} date={date} />
           </>
+        )}
+        {!hasScheduledPicks && savedSlotIds.length > 0 && (
+          <IconButton
+            icon="calendar-remove"
+            label="Remove this day from calendar"
+            onPress={removeDay}
+          />
         )}
       </StackHeader>
       <FestivalChooser festival={festival} onChange={onChangeDay} onAddSets={openLineup} />
@@ -63,6 +81,7 @@ export function FestivalTimetable({
         value={date}
         onChange={newDate => onChangeDay(festival.id, newDate)}
       />
+      <Divider />
       <PickList key={festival.id + date} festival={festival} slots={slots} onAddSets={openLineup} />
     </Screen>
   );

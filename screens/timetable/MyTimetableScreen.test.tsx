@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildFestival, buildFestivalDay, buildVenue } from '../../test/builders';
 import { buildNamedSlot, getFestivalInstant } from '../../test/festivalBuilders';
 import { addServerPicks, createFestivalPhone } from '../../test/festivalPhone';
-import { launchApp, pressControl, restartApp } from '../../test/renderApp';
+import { launchApp, pressControl, restartApp, syncApp } from '../../test/renderApp';
 
 const gulls = buildNamedSlot('Gulls', '19:00-19:40');
 const terns = buildNamedSlot('Terns', '19:30-20:10', 'Stage B');
@@ -116,4 +116,39 @@ test('ignores an unknown festival and date in a link', async () => {
   await renderTimetable([gulls], undefined, 'timetable?festivalId=constructor&date=soon');
 
   expect(screen.getByText('Gulls')).toBeVisible();
+});
+
+test('removes the calendar events of a cancelled day', async () => {
+  const phone = await renderTimetable([gulls, terns]);
+  await pressControl('Add this day to calendar');
+  phone.updateFriday({ status: 'cancelled' });
+  await syncApp(phone);
+
+  await pressControl('Remove this day from calendar');
+
+  expect(phone.device.getState().calendarEvents).toEqual([]);
+});
+
+test('removes the calendar event of the last removed pick', async () => {
+  const phone = await renderTimetable([gulls]);
+  await pressControl('Add this day to calendar');
+  await pressControl('Remove Gulls from my timetable');
+
+  await pressControl('Remove this day from calendar');
+
+  expect(phone.device.getState().calendarEvents).toEqual([]);
+});
+
+test('opens from a reminder tap that starts the app', async () => {
+  const phone = await renderTimetable([gulls]);
+  await pressControl('Remind me of all');
+  const [{ url }] = phone.device.getState().scheduledNotifications;
+  phone.services.reminderScheduler.onNotificationPress = listener => {
+    listener(url);
+    return () => undefined;
+  };
+
+  await restartApp(phone, '');
+
+  expect(screen.getByRole('button', { name: 'Remove Gulls from my timetable' })).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { StackHeader } from '../../components/layout/headers';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { CatalogGate, MemberGate } from '../../components/states/commonStates';
+import { MemberDataGate } from '../../components/states/MemberDataGate';
 import { MessageState } from '../../components/states/MessageState';
 import { NoticeList } from '../../components/states/NoticeList';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
@@ -29,6 +30,7 @@ export function MyTimetableScreen({ navigation, route }: ScreenProps<'MyTimetabl
     );
   }
 
+  const gateProps = { subject: 'your timetable', skeleton: <TimetableSkeleton /> };
   return (
     <Screen>
       <StackHeader title="My timetable" />
@@ -40,13 +42,15 @@ export function MyTimetableScreen({ navigation, route }: ScreenProps<'MyTimetabl
         >
           <OfflineBanner />
           <NoticeList />
-          <CatalogGate subject="your timetable" skeleton={<TimetableSkeleton />}>
-            <MessageState
-              icon="timeline-clock-outline"
-              title="No picks yet"
-              message="Open a festival and tap + on the sets you want to see."
-              action={festivalsAction}
-            />
+          <CatalogGate {...gateProps}>
+            <MemberDataGate {...gateProps}>
+              <MessageState
+                icon="timeline-clock-outline"
+                title="No picks yet"
+                message="Open a festival and tap + on the sets you want to see."
+                action={festivalsAction}
+              />
+            </MemberDataGate>
           </CatalogGate>
         </MemberGate>
       </ScrollView>

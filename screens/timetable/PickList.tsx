@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TimeZoneNote } from '../../components/festivals/TimeZoneNote';
 import { BottomSpacer } from '../../components/layout/BottomBar';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
@@ -11,6 +11,7 @@ import { OfflineBanner } from '../../components/states/OfflineBanner';
 import type { ScheduledSlot } from '../../domain/performances';
 import { buildTimetable, type TimetableEntry } from '../../domain/timetable';
 import { formatTime } from '../../formatters/dates';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useMotionDuration } from '../../hooks/useMotionDuration';
 import type { Festival } from '../../services/api/types';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
@@ -21,7 +22,6 @@ import { RemindAllBanner } from './RemindAllBanner';
 
 const TIME_CHARACTER_WIDTH = 9;
 const TIME_COLUMN_PADDING = 15;
-const MIN_WIDTH_WITH_TIME_COLUMN = 360;
 
 interface PickListProps {
   festival: Festival;
@@ -32,12 +32,11 @@ interface PickListProps {
 
 /** Returns 0 where a narrow screen or large text leaves no room for the column. */
 function useTimeColumnWidth(slots: ScheduledSlot[]): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const times = slots.flatMap(slot => [slot.startAt, slot.endAt]).map(formatTime);
   const characterCount = Math.max(0, ...times.map(time => time.length));
-  return width / fontScale < MIN_WIDTH_WITH_TIME_COLUMN
-    ? 0
-    : characterCount * TIME_CHARACTER_WIDTH * fontScale + TIME_COLUMN_PADDING;
+  return isNarrow ? 0 : characterCount * TIME_CHARACTER_WIDTH * fontScale + TIME_COLUMN_PADDING;
 }
 
 export function PickList({ festival, slots, onAddSets }: PickListProps): ReactElement {
@@ -59,6 +58,7 @@ export function PickList({ festival, slots, onAddSets }: PickListProps): ReactEl
       )}
       keyExtractor={entry => entry.slot.id}
       maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
       refreshControl={<SyncRefreshControl />}
       ListHeaderComponent={
         <>
@@ -76,7 +76,7 @@ export function PickList({ festival, slots, onAddSets }: PickListProps): ReactEl
         <MessageState
           icon="timeline-plus-outline"
           title="No picks on this day"
-          message="Tap + on the sets you want to see."
+          message="Open the lineup and pick the sets you want to see."
           action={{ label: 'See the lineup', onPress: onAddSets }}
         />
       }
@@ -84,3 +84,5 @@ export function PickList({ festival, slots, onAddSets }: PickListProps): ReactEl
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingTop: 8 } });

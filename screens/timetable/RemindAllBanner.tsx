@@ -31,7 +31,7 @@ export function RemindAllBanner({ festivalId }: { festivalId: string }): ReactEl
   return (
     <Container $gap={12}>
       <Message variant="caption" color="textSecondary">
-        {`No reminder for ${formatCount(slots.length, 'pick')}`}
+        {`${formatCount(slots.length, 'set')} without a reminder`}
       </Message>
       <TextButton label="Remind me of all" onPress={() => void setAllReminders()} />
     </Container>

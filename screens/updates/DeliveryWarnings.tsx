@@ -17,10 +17,10 @@ export function DeliveryWarnings(): ReactElement {
       {isDenied && (
         <InsetWarningCard
           icon="bell-off-outline"
-          title="Notifications are off on this phone"
+          title="Notifications are off"
           message="You’ll only see changes when you open Sidestage."
           action={{
-            label: 'Turn on notifications',
+            label: 'Open settings',
             onPress: () => void dispatch(openReminderSettings()),
           }}
         />

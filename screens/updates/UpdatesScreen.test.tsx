@@ -95,7 +95,7 @@ test('links to system settings when notifications are denied', async () => {
   phone.device.setState({ reminderPermission: 'notificationsDenied' });
   await launchApp(phone, 'updates');
 
-  await pressControl('Turn on notifications');
+  await pressControl('Open settings');
 
   expect(phone.device.getState().openedUrls).toEqual([expect.stringContaining('settings')]);
 });

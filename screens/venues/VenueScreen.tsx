@@ -75,7 +75,7 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactElement {
         renderItem={({ item }) => <PerformanceRow performance={item} isVenueKnown />}
         keyExtractor={performance => performance.id}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<SyncRefreshControl />}
+        refreshControl={<SyncRefreshControl isBehindHeader />}
         ListHeaderComponent={<VenueOverview venue={venue} showCount={performances.length} />}
         ListEmptyComponent={<NoUpcomingShows targetId={venue.id} />}
         ListFooterComponent={<BottomSpacer />}

@@ -1,4 +1,9 @@
-import { buildPerformance, buildTicket } from '../../test/builders';
+import {
+  buildFestival,
+  buildFestivalDay,
+  buildPerformance,
+  buildTicket,
+} from '../../test/builders';
 import { createTestPhone, flushPromises } from '../../test/createTestPhone';
 import { toggleFavorite } from '../member/memberThunks';
 import { enqueueWrite } from '../writeQueue/writeQueueSlice';
@@ -17,7 +22,10 @@ const tomorrowShow = buildPerformance({
 
 /** Syncs `performances`, then goes offline and queues `tickets`. */
 async function launchWithTickets(performances, tickets = [buildTicket()]) {
-  const phone = await createTestPhone({ user: {}, catalog: { performances } });
+  const phone = await createTestPhone({
+    user: {},
+    catalog: { performances, festivals: [buildFestival()] },
+  });
   const store = await phone.launchStore();
   phone.device.setState({ isOnline: false });
   tickets.forEach(ticket => store.dispatch(enqueueWrite({ kind: 'saveTicket', ticket })));
@@ -94,5 +102,28 @@ describe('selectNextShow', () => {
     const { store } = await launchWithTickets([buildPerformance({ status: 'cancelled' })]);
 
     expect(selectNextShow(store.getState())).toBeUndefined();
+  });
+});
+
+describe('a ticket for Friday of a festival that runs until Sunday night', () => {
+  async function getStateAt(now) {
+    const friday = buildFestivalDay();
+    const { phone, store } = await launchWithTickets(
+      [friday],
+      [buildTicket({ performanceId: friday.id })],
+    );
+    phone.setTime(now);
+    return store.getState();
+  }
+
+  test.each([
+    ['upcoming', '2027-05-24T05:59:00Z'],
+    ['past', '2027-05-24T06:00:00Z'],
+  ])('is %s at %s', async (period, now) => {
+    expect(selectTicketsByPeriod(await getStateAt(now))[period]).toHaveLength(1);
+  });
+
+  test('is not the next show once Friday has ended', async () => {
+    expect(selectNextShow(await getStateAt('2027-05-22T12:00:00Z'))).toBeUndefined();
   });
 });

@@ -1,10 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { getFestivalPhase, getFestivalTimeZone } from '../../domain/festivalDays';
 import { normalizeSearchText } from '../../domain/normalizeSearchText';
 import { buildTicketShow, groupByPeriod, type TicketShow } from '../../domain/tickets';
 import type { Ticket } from '../../services/api/types';
 import { catalogApi } from '../api/catalogApi';
 import {
   selectArtistsById,
+  selectDaysByFestivalId,
+  selectFestivals,
   selectPerformances,
   selectPerformancesById,
   selectVenuesById,
@@ -30,10 +33,36 @@ export const selectCurrentTickets = createSelector(
     }),
 );
 
-export const selectTicketsByPeriod = createSelector(
-  [selectCurrentTickets, selectNow],
-  (tickets, now) => groupByPeriod(tickets, now),
+const selectRunningFestivalDayIds = createSelector(
+  [selectFestivals, selectDaysByFestivalId, selectVenuesById, selectNow],
+  (festivals, daysByFestivalId, venuesById, now) =>
+    festivals
+      .filter(
+        festival =>
+          getFestivalPhase(festival, getFestivalTimeZone(festival, venuesById), now) === 'running',
+      )
+      .flatMap(festival => daysByFestivalId[festival.id] ?? [])
+      .map(day => day.id),
 );
+
+/** A ticket for a festival day can be a pass for all days, so it is upcoming until the last ends. */
+export const selectTicketsByPeriod = createSelector(
+  [selectCurrentTickets, selectRunningFestivalDayIds, selectNow],
+  (tickets, dayIds, now) =>
+    groupByPeriod(tickets, now, ticket => dayIds.includes(ticket.performanceId)),
+);
+
+/** Whether `ticket` is for a day that has ended, of a festival that has not. */
+export function selectIsFestivalStillRunning(state: RootState, ticket: Ticket): boolean {
+  return (
+    ticket.performance.endAt <= selectNow(state) &&
+    selectRunningFestivalDayIds(state).includes(ticket.performanceId)
+  );
+}
+
+export function selectShowTicketId(state: RootState, performanceId: string): string | undefined {
+  return selectTickets(state).find(ticket => ticket.performanceId === performanceId)?.id;
+}
 
 export function selectIsTicketPending(state: RootState, ticketId: string): boolean {
   return selectQueuedWrites(state).some(
@@ -43,10 +72,10 @@ export function selectIsTicketPending(state: RootState, ticketId: string): boole
 
 /** The next show that goes ahead and that the member has a ticket for, or else has favorited. */
 export const selectNextShow = createSelector(
-  [selectTicketsByPeriod, selectFavoriteShowsByPeriod, selectShowSources],
-  (tickets, favoriteShows, sources): (TicketShow & { seatText?: string }) | undefined =>
+  [selectTicketsByPeriod, selectFavoriteShowsByPeriod, selectShowSources, selectNow],
+  (tickets, favoriteShows, sources, now): (TicketShow & { seatText?: string }) | undefined =>
     [
-      ...tickets.upcoming,
+      ...tickets.upcoming.filter(({ performance }) => performance.endAt > now),
       ...favoriteShows.upcoming.map(({ performance }) => buildTicketShow(performance, sources)),
     ].find(({ performance }) => performance.isListed && performance.status !== 'cancelled'),
 );
@@ -55,7 +84,8 @@ export const selectNextShow = createSelector(
 export function selectTicketShow(state: RootState, performanceId: string): TicketShow | undefined {
   const performance =
     selectPerformances(state).find(({ id }) => id === performanceId) ??
-    catalogApi.endpoints.getPerformance.select(performanceId)(state).data;
+    catalogApi.endpoints.getPerformance.select(performanceId)(state).data ??
+    undefined;
   return performance && buildTicketShow(performance, selectShowSources(state));
 }
 

@@ -22,8 +22,11 @@ export const calendarEventsSlice = createSlice({
       state.eventsByTargetId = omit(state.eventsByTargetId, [targetId]);
     },
   },
-  selectors: { selectSavedEventsByTargetId: state => state.eventsByTargetId },
+  selectors: {
+    selectSavedEventsByTargetId: state => state.eventsByTargetId,
+    selectIsEventSaved: (state, targetId: string) => targetId in state.eventsByTargetId,
+  },
 });
 
 export const { addSavedEvent, removeSavedEvent } = calendarEventsSlice.actions;
-export const { selectSavedEventsByTargetId } = calendarEventsSlice.selectors;
+export const { selectSavedEventsByTargetId, selectIsEventSaved } = calendarEventsSlice.selectors;

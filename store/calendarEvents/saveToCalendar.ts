@@ -9,7 +9,7 @@ import {
   type SavedEvent,
 } from './calendarEventsSlice';
 
-type CalendarSaveResult = 'saved' | 'permissionDenied' | 'failed';
+export type CalendarSaveResult = 'saved' | 'permissionDenied' | 'failed';
 
 /** A second tap waits for the event ids of the first, so it cannot create duplicates. */
 const calendarMutex = new Mutex();
@@ -21,6 +21,15 @@ function isObsoleteEvent(event: SavedEvent, targets: ScheduleTarget[]): boolean 
     targets.some(target => target.lineupSlotId && target.performanceId === event.performanceId) &&
     !targets.some(target => target.id === event.targetId)
   );
+}
+
+function removeEvents(isMatch: (event: SavedEvent) => boolean): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { calendar }) => {
+    for (const event of Object.values(selectSavedEventsByTargetId(getState())).filter(isMatch)) {
+      await calendar.removeEvent(event.eventId);
+      dispatch(removeSavedEvent(event.targetId));
+    }
+  };
 }
 
 function writeEvents(targets: ScheduleTarget[]): AppThunk<Promise<void>> {
@@ -35,24 +44,18 @@ function writeEvents(targets: ScheduleTarget[]): AppThunk<Promise<void>> {
         addSavedEvent({ eventId, targetId: target.id, performanceId: target.performanceId }),
       );
     }
-    for (const event of Object.values(eventsByTargetId)) {
-      if (isObsoleteEvent(event, targets)) {
-        await calendar.removeEvent(event.eventId);
-        dispatch(removeSavedEvent(event.targetId));
-      }
-    }
+    await dispatch(removeEvents(event => isObsoleteEvent(event, targets)));
   };
 }
 
-/** Creates or updates an event for each of `targets`: one performance, or all picks of one day. */
-export function saveToCalendar(targets: ScheduleTarget[]): AppThunk<Promise<CalendarSaveResult>> {
+function updateCalendar(update: AppThunk<Promise<void>>): AppThunk<Promise<CalendarSaveResult>> {
   return async (dispatch, _getState, { calendar }) => {
     await calendarMutex.acquire();
     try {
       if (!(await calendar.requestPermission())) {
         return 'permissionDenied';
       }
-      await dispatch(writeEvents(targets));
+      await dispatch(update);
       return 'saved';
     } catch {
       return 'failed';
@@ -60,4 +63,13 @@ export function saveToCalendar(targets: ScheduleTarget[]): AppThunk<Promise<Cale
       calendarMutex.release();
     }
   };
+}
+
+/** Creates or updates an event for each of `targets`: one performance, or all picks of one day. */
+export function saveToCalendar(targets: ScheduleTarget[]): AppThunk<Promise<CalendarSaveResult>> {
+  return updateCalendar(writeEvents(targets));
+}
+
+export function removeFromCalendar(targetIds: string[]): AppThunk<Promise<CalendarSaveResult>> {
+  return updateCalendar(removeEvents(event => targetIds.includes(event.targetId)));
 }

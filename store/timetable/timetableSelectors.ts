@@ -5,9 +5,11 @@ import type { ScheduledSlot } from '../../domain/performances';
 import { getAvailableLeads } from '../../domain/reminders';
 import { buildSlotTarget } from '../../domain/scheduleTargets';
 import type { Festival } from '../../services/api/types';
+import { selectSavedEventsByTargetId } from '../calendarEvents/calendarEventsSlice';
 import {
   selectDaysByFestivalId,
   selectFestivals,
+  selectPerformancesById,
   selectTargetCatalog,
   selectVenuesById,
 } from '../catalog/catalogSelectors';
@@ -56,7 +58,33 @@ export const selectFestivalsWithPicks = createSelector(
   (festivals, slotsByFestivalId) => festivals.filter(festival => festival.id in slotsByFestivalId),
 );
 
-/** For a member: the festival with `requestedId`, else that of the next pick or of the last. */
+/** The calendar events that were saved for sets, each with its festival day. */
+const selectSavedSetEvents = createSelector(
+  [selectSavedEventsByTargetId, selectPerformancesById],
+  (eventsByTargetId, performancesById) =>
+    Object.values(eventsByTargetId).flatMap(({ targetId, performanceId }) => {
+      const day = performancesById[performanceId];
+      return day && targetId !== performanceId ? [{ slotId: targetId, day }] : [];
+    }),
+);
+
+/** The ids of the day's slots that have a calendar event, picked or not. */
+export const selectDaySavedSlotIds = createSelector(
+  [
+    selectSavedSetEvents,
+    (_state: RootState, festivalId: string) => festivalId,
+    (_state: RootState, _festivalId: string, date: string) => date,
+  ],
+  (events, festivalId, date) =>
+    events
+      .filter(({ day }) => day.festivalId === festivalId && day.festivalDate === date)
+      .map(event => event.slotId),
+);
+
+/**
+ * For a member: the festival with `requestedId`, else that of the next pick or of the last.
+ * Without picks, it is one whose upcoming calendar events remain to be removed.
+ */
 export function selectTimetableFestival(
   state: RootState,
   requestedId?: string,
@@ -66,10 +94,13 @@ export function selectTimetableFestival(
   }
   const slots = selectPickedSlots(state);
   const nearestSlot = slots.find(slot => slot.endAt > selectNow(state)) ?? slots.at(-1);
+  const nearestDay =
+    nearestSlot?.performance ??
+    selectSavedSetEvents(state).find(({ day }) => day.endAt > selectNow(state))?.day;
   const festivals = selectFestivals(state);
   return (
     festivals.find(festival => festival.id === requestedId) ??
-    festivals.find(festival => festival.id === nearestSlot?.performance.festivalId)
+    festivals.find(festival => festival.id === nearestDay?.festivalId)
   );
 }
 

@@ -30,10 +30,10 @@ export function NotificationSettings({ user }: { user: User }): ReactElement {
       {isDenied && (
         <InsetWarningCard
           icon="bell-off-outline"
-          title="Notifications are off on this phone"
+          title="Notifications are off"
           message="Reminders and updates can’t reach you until you allow them."
           action={{
-            label: 'Open system settings',
+            label: 'Open settings',
             onPress: () => void dispatch(openReminderSettings()),
           }}
         />

@@ -57,7 +57,13 @@ export function BlockText({ block, set, scrollY }: BlockTextProps): ReactElement
           {set.isFavorite && ' '}
           {set.artistName}
         </AppText>
-        {set.isPicked && <Icon name="check-bold" size={14} color="background" />}
+        {set.canTogglePick && (
+          <Icon
+            name={set.isPicked ? 'check-bold' : 'plus'}
+            size={14}
+            color={getColor('textSecondary')}
+          />
+        )}
       </View>
       <View style={styles.row}>
         <AppText

@@ -7,7 +7,7 @@ import type { Festival } from '../../../services/api/types';
 import { AppText } from '../../../theme/AppText';
 import { TEXT_VARIANTS } from '../../../theme/metrics';
 import { getStageColor } from '../../../theme/themes';
-import { BLOCK_GAP, getGridScale, HOUR_COLUMN_WIDTH } from './gridMetrics';
+import { BLOCK_GAP, getGridScale, useHourColumn } from './gridMetrics';
 
 const LINE_COUNT = 2;
 const UNDERLINE_HEIGHT = 3;
@@ -28,6 +28,7 @@ export function StageHeaders({
   scrollX,
 }: StageHeadersProps): ReactElement {
   const scale = getGridScale(useWindowDimensions().fontScale);
+  const hourColumn = useHourColumn();
   const textHeight = LINE_COUNT * TEXT_VARIANTS.captionStrong.lineHeight * scale;
   const height = textHeight + UNDERLINE_GAP + UNDERLINE_HEIGHT;
   const translateX = useMemo(
@@ -36,7 +37,7 @@ export function StageHeaders({
   );
 
   return (
-    <Viewport>
+    <Viewport style={{ marginLeft: hourColumn.width }}>
       <Animated.View style={{ width, height, transform: [{ translateX }] }}>
         {columns.map(column => (
           <Header
@@ -55,7 +56,6 @@ export function StageHeaders({
 }
 
 const Viewport = styled.View`
-  margin-left: ${HOUR_COLUMN_WIDTH}px;
   overflow: hidden;
 `;
 

@@ -2,14 +2,17 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Animated, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { BottomSpacer } from '../../../components/layout/BottomBar';
+import { BottomBar, BottomSpacer } from '../../../components/layout/BottomBar';
 import { SyncRefreshControl } from '../../../components/lists/SyncRefreshControl';
 import { findInRange, type StageGrid } from '../../../domain/stageGrid';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectFestivalPickCount } from '../../../store/timetable/timetableSelectors';
 import { AppText } from '../../../theme/AppText';
+import { COMPACT_MAX_FONT_SCALE } from '../../../theme/metrics';
 import { Fill, Inset } from '../../../theme/primitives';
 import type { FinderTarget } from '../finder/finderRows';
 import type { FestivalDay } from '../useFestivalDay';
-import { GRID_MARGIN, HOUR_COLUMN_WIDTH } from './gridMetrics';
+import { GRID_MARGIN, useHourColumn } from './gridMetrics';
 import { SetBlock } from './SetBlock';
 import { StageHeaders } from './StageHeaders';
 import { HourRows, NowLine, PickedTimes } from './timeAxis';
@@ -17,6 +20,19 @@ import { useGridScroll } from './useGridScroll';
 
 /** The mounted range moves in steps of this width, and extends one step past each screen edge. */
 const RANGE_STEP_WIDTH = 160;
+
+function GestureHint(): ReactElement {
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+    >
+      Tap to pick. Hold to open the artist.
+    </AppText>
+  );
+}
 
 interface TimeGridProps {
   day: FestivalDay;
@@ -27,13 +43,15 @@ interface TimeGridProps {
 /** The hours scroll vertically with the sets. The stage headers follow on the native driver. */
 export function TimeGrid({ day, grid, target }: TimeGridProps): ReactElement {
   const { width } = useSafeAreaFrame();
+  const hourColumn = useHourColumn();
+  const hasPicks = useAppSelector(state => selectFestivalPickCount(state, day.festival.id) > 0);
   const { verticalRef, horizontalRef, onContentSizeChange } = useGridScroll(grid, target);
   const [scrollX] = useState(() => new Animated.Value(0));
   const [scrollY] = useState(() => new Animated.Value(0));
   const [stepIndex, setStepIndex] = useState(0);
   const mountedRange = {
     left: (stepIndex - 1) * RANGE_STEP_WIDTH,
-    width: width - HOUR_COLUMN_WIDTH + 3 * RANGE_STEP_WIDTH,
+    width: width - hourColumn.width + 3 * RANGE_STEP_WIDTH,
   };
   const columns = findInRange(grid.columns, mountedRange);
 
@@ -78,7 +96,7 @@ export function TimeGrid({ day, grid, target }: TimeGridProps): ReactElement {
             showsHorizontalScrollIndicator={false}
             scrollEventThrottle={16}
             onScroll={onHorizontalScroll}
-            style={{ marginLeft: HOUR_COLUMN_WIDTH }}
+            style={{ marginLeft: hourColumn.width }}
           >
             <View style={{ width: grid.width, height: grid.height }}>
               {columns.flatMap(({ lineup, blocks }) =>
@@ -98,13 +116,18 @@ export function TimeGrid({ day, grid, target }: TimeGridProps): ReactElement {
           </Animated.ScrollView>
           <NowLine grid={grid} />
         </Body>
-        <Inset>
-          <AppText variant="caption" color="textSecondary" align="center">
-            Tap a set to pick it. Hold it to open the artist.
-          </AppText>
-        </Inset>
+        {!day.isCancelled && hasPicks && (
+          <Inset>
+            <GestureHint />
+          </Inset>
+        )}
         <BottomSpacer />
       </Animated.ScrollView>
+      {!day.isCancelled && !hasPicks && (
+        <BottomBar>
+          <GestureHint />
+        </BottomBar>
+      )}
     </Fill>
   );
 }

@@ -1,13 +1,14 @@
 import { clamp, mapValues } from 'es-toolkit';
+import { useWindowDimensions } from 'react-native';
 import type { GridMetrics } from '../../../domain/stageGrid';
-import { MIN_TARGET_SIZE } from '../../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE, MIN_TARGET_SIZE } from '../../../theme/metrics';
 
 export const BLOCK_GAP = { horizontal: 4, vertical: 2 };
 export const BLOCK_PADDING = 4;
 /** Above the first hour and below the last. */
 export const GRID_MARGIN = 16;
 /** Fits "10:30 PM" in the badge font. */
-export const HOUR_COLUMN_WIDTH = 68;
+const HOUR_COLUMN_WIDTH = 68;
 
 const UNSCALED_METRICS: GridMetrics = {
   hourHeight: 138,
@@ -24,4 +25,10 @@ export function getGridScale(fontScale: number): number {
 
 export function getGridMetrics(fontScale: number): GridMetrics {
   return mapValues(UNSCALED_METRICS, points => Math.round(points * getGridScale(fontScale)));
+}
+
+/** The hour column grows less than the grid, because it never scrolls out of view. */
+export function useHourColumn(): { width: number; scale: number } {
+  const scale = clamp(useWindowDimensions().fontScale, 1, COMPACT_MAX_FONT_SCALE);
+  return { width: Math.round(HOUR_COLUMN_WIDTH * scale), scale };
 }

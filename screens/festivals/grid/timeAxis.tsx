@@ -7,8 +7,8 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { selectNow } from '../../../store/deviceSlice';
 import { selectPickedSlots } from '../../../store/member/memberSelectors';
 import { AppText } from '../../../theme/AppText';
-import { RADIUS } from '../../../theme/metrics';
-import { HOUR_COLUMN_WIDTH } from './gridMetrics';
+import { RADIUS, TEXT_VARIANTS } from '../../../theme/metrics';
+import { useHourColumn } from './gridMetrics';
 
 const TIME_LINE_HEIGHT = 22;
 
@@ -21,17 +21,21 @@ interface TimeLineProps {
 /** A clock time in the hour column, and a line across the grid. */
 function TimeLine({ grid, instant, isNow = false }: TimeLineProps): ReactElement {
   const time = formatTime(instant);
+  const { width, scale } = useHourColumn();
+  const { fontSize, lineHeight } = TEXT_VARIANTS.badge;
   return (
     <View style={[styles.timeLine, { top: getTimeOffset(grid, instant) - TIME_LINE_HEIGHT / 2 }]}>
-      <Label $isNow={isNow}>
+      <Label $isNow={isNow} style={{ width: width - 8 }}>
+        {/* Scaled here, because Android does not apply maxFontSizeMultiplier to lineHeight. */}
         <AppText
           aria-label={isNow ? `Now, ${time}` : undefined}
           variant="badge"
           color={isNow ? 'onAccent' : 'textSecondary'}
           align="center"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          allowFontScaling={false}
           adjustsFontSizeToFit
+          style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
         >
           {time}
         </AppText>
@@ -58,17 +62,17 @@ interface PickedTimesProps {
 
 /** Marks the times of the day's picks beside the hours, as their stages may be out of view. */
 export function PickedTimes({ grid, performanceId }: PickedTimesProps): ReactElement[] {
+  const left = useHourColumn().width - 6;
   return useAppSelector(selectPickedSlots)
     .filter(slot => slot.performanceId === performanceId)
     .map(slot => {
       const top = getTimeOffset(grid, slot.startAt);
       const height = getTimeOffset(grid, slot.endAt) - top;
-      return <PickedTime key={slot.id} style={{ top, height }} />;
+      return <PickedTime key={slot.id} style={{ top, left, height }} />;
     });
 }
 
 const Label = styled.View<{ $isNow: boolean }>`
-  width: ${HOUR_COLUMN_WIDTH - 8}px;
   height: ${TIME_LINE_HEIGHT}px;
   justify-content: center;
   border-radius: ${RADIUS.control}px;
@@ -83,7 +87,6 @@ const Line = styled.View<{ $isNow: boolean }>`
 
 const PickedTime = styled.View`
   position: absolute;
-  left: ${HOUR_COLUMN_WIDTH - 6}px;
   width: 3px;
   border-radius: 2px;
   background-color: ${({ theme }) => theme.colors.accent};

@@ -9,22 +9,25 @@ import { PhaseBadge } from '../../../components/performances/PhaseBadge';
 import { formatMinutes, formatTime } from '../../../formatters/dates';
 import { PHASE_LABELS } from '../../../formatters/performances';
 import { joinDetails } from '../../../formatters/text';
+import { formatCompactTimeRange } from '../../../formatters/timetable';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { LineupSlot } from '../../../services/api/types';
 import { togglePick } from '../../../store/member/memberThunks';
 import type { SetState } from '../../../store/timetable/setSelectors';
 import { AppText } from '../../../theme/AppText';
-import { MIN_TARGET_SIZE, RADIUS } from '../../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../../theme/metrics';
 import { Fill, Inset, Row, WrappingRow } from '../../../theme/primitives';
 import { getStageColor } from '../../../theme/themes';
-import { describeSet, formatPickLabel } from '../describeSet';
+import { describeSet } from '../describeSet';
 import { useSetState } from '../useSetState';
+import { PickButton } from './PickButton';
 
-const MAX_TIME_FONT_SCALE = 1.3;
+const MIN_WIDTH_WITH_TIME_COLUMN = 280;
 
 function SetTimes({ slot, isDimmed }: { slot: LineupSlot; isDimmed: boolean }): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
   const startTime = formatTime(slot.startAt);
   const hasDayPeriod = startTime.length > '00:00'.length;
   return (
@@ -32,11 +35,15 @@ function SetTimes({ slot, isDimmed }: { slot: LineupSlot; isDimmed: boolean }): 
       <AppText
         variant="bodyStrong"
         color={isDimmed ? 'textSecondary' : 'textPrimary'}
-        maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {startTime}
       </AppText>
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {formatTime(slot.endAt)}
       </AppText>
     </View>
@@ -87,6 +94,7 @@ export const SetRow = memo(function SetRow({
   const dispatch = useAppDispatch();
   const theme = useTheme();
   const set = useSetState(slot, isCancelled);
+  const isNarrow = useIsNarrow(MIN_WIDTH_WITH_TIME_COLUMN);
   const isDimmed = isCancelled || set.phase === 'ended';
   const barColor = set.isPicked ? getStageColor(theme, stageIndex) : theme.colors.divider;
 
@@ -98,9 +106,18 @@ export const SetRow = memo(function SetRow({
           aria-label={`${set.artistName}, ${describeSet(slot, set)}`}
           onPress={() => navigation.navigate('Artist', { artistId: slot.artistId })}
         >
-          <SetTimes slot={slot} isDimmed={isDimmed} />
+          {!isNarrow && <SetTimes slot={slot} isDimmed={isDimmed} />}
           <StageBar style={{ backgroundColor: barColor }} />
           <Fill>
+            {isNarrow && (
+              <AppText
+                variant="captionStrong"
+                color="textSecondary"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
+                {formatCompactTimeRange(slot)}
+              </AppText>
+            )}
             <Row $gap={4}>
               <AppText
                 variant="bodyStrong"
@@ -116,13 +133,7 @@ export const SetRow = memo(function SetRow({
           </Fill>
         </ArtistLink>
         {set.canTogglePick && (
-          <PickButton
-            aria-label={formatPickLabel(set)}
-            $isPicked={set.isPicked}
-            onPress={() => dispatch(togglePick(slot, festivalId))}
-          >
-            {set.isPicked ? <Icon name="minus" color="onAccent" /> : <Icon name="plus" />}
-          </PickButton>
+          <PickButton set={set} onPress={() => dispatch(togglePick(slot, festivalId))} />
         )}
       </Content>
     </Inset>
@@ -150,17 +161,6 @@ const StageBar = styled.View`
 
 const Marks = styled(WrappingRow)`
   min-height: 22px;
-`;
-
-const PickButton = styled(Touchable)<{ $isPicked: boolean }>`
-  width: ${MIN_TARGET_SIZE}px;
-  height: ${MIN_TARGET_SIZE}px;
-  align-items: center;
-  justify-content: center;
-  border: 2px solid
-    ${({ theme, $isPicked }) => ($isPicked ? theme.colors.accent : theme.colors.outline)};
-  border-radius: ${RADIUS.control}px;
-  background-color: ${({ theme, $isPicked }) => ($isPicked ? theme.colors.accent : 'transparent')};
 `;
 
 const styles = StyleSheet.create({ cancelled: { textDecorationLine: 'line-through' } });

@@ -4,7 +4,7 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { SelectionScroller } from '../../../components/festivals/SelectionScroller';
 import { formatStageName } from '../../../formatters/timetable';
 import { AppText } from '../../../theme/AppText';
-import { MIN_TARGET_SIZE } from '../../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE, MIN_TARGET_SIZE } from '../../../theme/metrics';
 import { getStageColor } from '../../../theme/themes';
 import type { FestivalDay } from '../useFestivalDay';
 
@@ -29,6 +29,7 @@ const StageTab = memo(function StageTab({
         variant="bodyStrong"
         color={isSelected ? 'textPrimary' : 'textSecondary'}
         numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {label}
       </AppText>

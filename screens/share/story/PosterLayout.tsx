@@ -5,7 +5,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { Artwork } from '../../../components/artwork/Artwork';
 import { STORY_CONTENT_WIDTH } from '../../../domain/storyLayout';
 import type { PosterStory } from '../../../formatters/stories';
-import { ARTWORK_SHADOW } from '../../../theme/metrics';
+import { ARTWORK_SHADOW, RADIUS } from '../../../theme/metrics';
 import { Column, Fill } from '../../../theme/primitives';
 import { StoryFrame, type StoryArtworkProps, type StoryLayoutProps } from './StoryFrame';
 import { StoryText, StoryTitle } from './storyText';
@@ -53,7 +53,7 @@ function PosterArtwork({
 
 /** Large artwork above the text. The artwork takes the height that the text leaves. */
 export function PosterLayout(props: StoryLayoutProps<PosterStory>): ReactElement {
-  const { layout, overline, title, subtitle, detail } = props.story;
+  const { layout, overline, title, subtitle, detail, isCancelled } = props.story;
   const [artworkHeight, setArtworkHeight] = useState(0);
   return (
     <StoryFrame {...props} backdropOpacity={0.6}>
@@ -66,12 +66,26 @@ export function PosterLayout(props: StoryLayoutProps<PosterStory>): ReactElement
             {artworkHeight > 0 && (
               <PosterArtwork {...artworkProps} layout={layout} height={artworkHeight} />
             )}
+            {isCancelled && (
+              <Scrim style={StyleSheet.absoluteFill}>
+                <CancelledBand>
+                  <StoryText variant="display" fontSize={34} color="background" align="center">
+                    Cancelled
+                  </StoryText>
+                </CancelledBand>
+              </Scrim>
+            )}
           </ArtworkArea>
           <Caption $gap={4}>
             <StoryText variant="label" fontSize={12}>
               {overline}
             </StoryText>
-            <StoryTitle title={title} box={TITLE_BOX} numberOfLines={5} />
+            <StoryTitle
+              title={title}
+              box={TITLE_BOX}
+              numberOfLines={5}
+              isStruckThrough={isCancelled}
+            />
             <StoryText variant="heading" fontSize={19} numberOfLines={2} color="accent">
               {subtitle}
             </StoryText>
@@ -88,6 +102,17 @@ export function PosterLayout(props: StoryLayoutProps<PosterStory>): ReactElement
 const ArtworkArea = styled(Fill)`
   max-height: ${STORY_CONTENT_WIDTH}px;
   justify-content: center;
+`;
+
+const Scrim = styled.View`
+  justify-content: center;
+  border-radius: ${RADIUS.control}px;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;
+
+const CancelledBand = styled.View`
+  padding: 8px;
+  background-color: ${({ theme }) => theme.colors.error};
 `;
 
 const Caption = styled(Column)`

@@ -36,17 +36,24 @@ interface StoryTitleProps {
   title: string;
   box: TextBox;
   numberOfLines: number;
+  isStruckThrough?: boolean;
 }
 
-export function StoryTitle({ title, box, numberOfLines }: StoryTitleProps): ReactElement {
+export function StoryTitle({
+  title,
+  box,
+  numberOfLines,
+  isStruckThrough,
+}: StoryTitleProps): ReactElement {
   const fontSize = fitFontSize(title, box);
   const lineHeight = Math.round(fontSize * TITLE_LINE_HEIGHT_RATIO);
+  const textDecorationLine = isStruckThrough ? 'line-through' : 'none';
   return (
     <StoryText
       variant="display"
       fontSize={fontSize}
       numberOfLines={numberOfLines}
-      style={{ lineHeight, letterSpacing: fontSize * -0.02 }}
+      style={{ lineHeight, letterSpacing: fontSize * -0.02, textDecorationLine }}
     >
       {title}
     </StoryText>

@@ -21,7 +21,7 @@ export const SPECIALS: ShowRow[] = [
   ],
   [
     0,
-    '16:00',
+    '11:00',
     'Old Tram Depot',
     ['Low Tide Choir'],
     null,
