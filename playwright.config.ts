@@ -11,6 +11,8 @@ function findChromium(): string {
   }
 }
 
+const chromiumPath = process.env.CHROMIUM_PATH as string | undefined;
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/startPreview.ts',
@@ -20,7 +22,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: chromiumPath ?? findChromium() },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -55,7 +55,7 @@ export function DayShows(props: DayShowsProps): ReactElement {
       <MessageState
         icon="cloud-off-outline"
         title="Past shows need a connection"
-        message="This day will load when you’re back online."
+        message="They’ll load once you’re online."
         action={{ label: 'Back to today', onPress: () => onSelectDate(today) }}
       />
     );
