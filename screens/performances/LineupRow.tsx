@@ -4,14 +4,18 @@ import { Badge } from '../../components/controls/Badge';
 import { InsetRow } from '../../components/lists/InsetRow';
 import { getTimePhase } from '../../domain/performances';
 import { formatTime } from '../../formatters/dates';
+import { formatCompactTimeRange } from '../../formatters/timetable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useArtistSummary } from '../../hooks/useEntities';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Album, LineupSlot } from '../../services/api/types';
 import { selectRecentRelease } from '../../store/albums/albumSelectors';
 import { selectNow } from '../../store/deviceSlice';
 import { AppText } from '../../theme/AppText';
 import { Column, Fill, WrappingRow } from '../../theme/primitives';
+
+const MIN_WIDTH_WITH_TIME_COLUMN = 280;
 
 const NEW_RELEASE_LABELS: Record<Album['releaseType'], string> = {
   album: 'New album',
@@ -29,6 +33,7 @@ export function LineupRow({ slot, isCancelled }: LineupRowProps): ReactElement |
   const artist = useArtistSummary(slot.artistId);
   const release = useAppSelector(state => selectRecentRelease(state, slot.artistId));
   const phase = useAppSelector(state => getTimePhase(slot, selectNow(state)));
+  const isNarrow = useIsNarrow(MIN_WIDTH_WITH_TIME_COLUMN);
   if (artist.status !== 'ready') {
     return null;
   }
@@ -39,6 +44,11 @@ export function LineupRow({ slot, isCancelled }: LineupRowProps): ReactElement |
     <InsetRow onPress={() => navigation.navigate('Artist', { artistId: id })}>
       <Artwork id={id} name={name} imageUrl={photoUrl} width={48} shape="circle" />
       <Fill>
+        {isNarrow && (
+          <AppText variant="captionStrong" color="textSecondary">
+            {formatCompactTimeRange(slot)}
+          </AppText>
+        )}
         <AppText variant="bodyStrong" numberOfLines={2}>
           {name}
         </AppText>
@@ -52,14 +62,16 @@ export function LineupRow({ slot, isCancelled }: LineupRowProps): ReactElement |
           {release && <Badge label={NEW_RELEASE_LABELS[release.releaseType]} icon="album" />}
         </WrappingRow>
       </Fill>
-      <Column>
-        <AppText variant="bodyStrong" align="right">
-          {formatTime(slot.startAt)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" align="right">
-          {`to ${formatTime(slot.endAt)}`}
-        </AppText>
-      </Column>
+      {!isNarrow && (
+        <Column>
+          <AppText variant="bodyStrong" align="right">
+            {formatTime(slot.startAt)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" align="right">
+            {`to ${formatTime(slot.endAt)}`}
+          </AppText>
+        </Column>
+      )}
     </InsetRow>
   );
 }
