@@ -77,7 +77,9 @@ test('a new editor fills an empty guide, and a guest sees all of it', async ({
     await editor.pasteRows('songs', 'Gulls\nEncore:\nLast Boat Home');
     await editor.togglePublished();
     await editor.saveForm();
-    await expect(phone.getByText('Paper Harbor setlist')).toBeVisible();
+    await expect(
+      page.getByRole('switch', { name: 'Published: Paper Harbor setlist' }),
+    ).toBeChecked();
     await returnToConsole();
   });
 

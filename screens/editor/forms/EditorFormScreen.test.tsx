@@ -183,3 +183,12 @@ test('restores the tracks that a paste replaced on Undo', async () => {
 
   expect((await saveAlbum(phone)).tracks).toEqual(album.tracks);
 });
+
+test('names the first invalid row above its list', async () => {
+  await renderAlbumForm();
+  await pressControl('Add track');
+
+  await pressControl('Save album');
+
+  expect(screen.getByText('Check track 3')).toBeVisible();
+});

@@ -42,6 +42,8 @@ export function RowsField<Values extends FieldValues>({
   const invalidRows = rows.filter(row => row.error).slice(0, rowLimit);
   const pinnedRows = [...invalidRows, ...rows.filter(row => row.isExpanded)];
   const visibleRows = sortBy(union(matchingRows.slice(0, rowLimit), pinnedRows), ['index']);
+  // A failed save scrolls to the list's heading, which can be far above the invalid row.
+  const errorText = listError ?? (invalidRows[0] && `Check ${rowNoun} ${invalidRows[0].index + 1}`);
   const pasteLabel = `Paste ${label.toLowerCase()}`;
 
   return (
@@ -54,6 +56,11 @@ export function RowsField<Values extends FieldValues>({
             action={paste && { label: pasteLabel, onPress: () => setIsPasting(true) }}
           />
         </FullBleed>
+        {errorText ? (
+          <AppText role="alert" variant="caption" color="error">
+            {errorText}
+          </AppText>
+        ) : null}
         {(rows.length > PAGE_SIZE || searchText !== '') && (
           <SearchField
             placeholder={`Search ${formatCount(rows.length, rowNoun)}`}
@@ -86,11 +93,6 @@ export function RowsField<Values extends FieldValues>({
           onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
         />
       )}
-      {listError ? (
-        <AppText role="alert" variant="caption" color="error">
-          {listError}
-        </AppText>
-      ) : null}
       <OutlineButton
         icon="plus"
         label={`Add ${rowNoun}`}
