@@ -4,7 +4,7 @@ import { defineConfig } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['test/**', 'e2e/**', '**/*.test.ts', '**/*.test.tsx'];
-const UNSHIPPED_DIRECTORIES = ['dev', 'test', 'e2e', 'server', 'scripts', 'benchmark'];
+const UNSHIPPED_DIRECTORIES = ['dev', 'test', 'e2e', 'server', 'scripts'];
 
 /** Forbids shipped code in `files` to import from `directories`, or to import `packages`. */
 function restrictImports(files, directories, packages = []) {

@@ -5,6 +5,7 @@ import { TimeZoneNote } from '../../components/festivals/TimeZoneNote';
 import { BottomSpacer } from '../../components/layout/BottomBar';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { PermissionWarning } from '../../components/reminders/PermissionWarning';
+import { MemberDataGate } from '../../components/states/MemberDataGate';
 import { MessageState } from '../../components/states/MessageState';
 import { NoticeList } from '../../components/states/NoticeList';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
@@ -19,6 +20,7 @@ import { Inset } from '../../theme/primitives';
 import { NowCard } from './NowCard';
 import { PickRow } from './PickRow';
 import { RemindAllBanner } from './RemindAllBanner';
+import { TimetableSkeleton } from './TimetableSkeleton';
 
 const TIME_CHARACTER_WIDTH = 9;
 const TIME_COLUMN_PADDING = 15;
@@ -73,12 +75,14 @@ export function PickList({ festival, slots, onAddSets }: PickListProps): ReactEl
         </>
       }
       ListEmptyComponent={
-        <MessageState
-          icon="timeline-plus-outline"
-          title="No picks on this day"
-          message="Open the lineup and pick the sets you want to see."
-          action={{ label: 'See the lineup', onPress: onAddSets }}
-        />
+        <MemberDataGate subject="your timetable" skeleton={<TimetableSkeleton />}>
+          <MessageState
+            icon="timeline-plus-outline"
+            title="No picks on this day"
+            message="Open the lineup and pick the sets you want to see."
+            action={{ label: 'See the lineup', onPress: onAddSets }}
+          />
+        </MemberDataGate>
       }
       ListFooterComponent={<BottomSpacer />}
     />

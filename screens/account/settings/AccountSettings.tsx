@@ -5,7 +5,7 @@ import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { showErrorToast, showToast } from '../../../components/states/toasts';
 import { formatCount } from '../../../formatters/text';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useDeferredConfirmation } from '../../../hooks/useDeferredConfirmation';
+import { usePrompt } from '../../../hooks/usePrompt';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { signOut } from '../../../store/session/sessionThunks';
 import { selectQueuedWrites } from '../../../store/writeQueue/writeQueueSlice';
@@ -16,10 +16,13 @@ export function AccountSettings(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const writeCount = useAppSelector(state => selectQueuedWrites(state).length);
-  const { openSheet, sheetProps } = useDeferredConfirmation(signOutMember);
+  const { requestAnswer, submitAnswer, sheetProps } = usePrompt<null>();
 
-  function signOutMember(): void {
-    dispatch(signOut()).then(
+  async function signOutMember(): Promise<void> {
+    if (writeCount > 0 && (await requestAnswer(null)) === 'cancel') {
+      return;
+    }
+    await dispatch(signOut()).then(
       () => showToast('You’re signed out'),
       () => showErrorToast('Signing out didn’t finish. Restart Sidestage and try again.'),
     );
@@ -37,7 +40,7 @@ export function AccountSettings(): ReactElement {
           label="Sign out"
           icon="logout"
           color="outline"
-          onPress={writeCount > 0 ? openSheet : signOutMember}
+          onPress={() => void signOutMember()}
         />
         <TextButton
           label="Delete account"
@@ -47,6 +50,7 @@ export function AccountSettings(): ReactElement {
       </Inset>
       <ConfirmSheet
         {...sheetProps}
+        onConfirm={() => submitAnswer('confirm')}
         title="Sign out now?"
         message={`You’ll lose ${formatCount(writeCount, 'change')} that this phone hasn’t been able to save to your account yet.`}
         confirmLabel="Sign out anyway"

@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { TEST_LOGINS } from '../../dev/testLogins';
+import { TEST_LOGINS } from '../testLogins';
 import { findAndroidResourceErrors } from './androidResources';
 import { findAutolinkingErrors } from './autolinking';
 import { findBundleContentErrors } from './bundleContents';
