@@ -13,7 +13,7 @@ export BUNDLE_COMMAND=export:embed
 if [[ "$CONFIGURATION" == *Debug* ]]; then
   export SKIP_BUNDLING=1
 else
-  "$NODE_BINARY" --import tsx scripts/nativeChecks/checkReleaseConfiguration.ts ios
+  "$NODE_BINARY" --import tsx scripts/checkReleaseConfiguration.ts ios
 fi
 
 "$REACT_NATIVE_PATH/scripts/react-native-xcode.sh"

@@ -32,7 +32,7 @@ function createAdapter(network) {
       config.signal.addEventListener('abort', () => reject(new AxiosError('Request aborted')));
     });
     const { status, body } = await Promise.race([network.handleRequest(request), abortPromise]);
-    const response = { status, data: body, headers: {}, config };
+    const response = { status, data: body ?? '', headers: {}, config };
     if (status >= 400) {
       throw new AxiosError(
         `Request failed with status ${status}`,
