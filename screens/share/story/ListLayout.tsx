@@ -33,7 +33,7 @@ export function ListLayout<Item>({
   return (
     <StoryFrame {...frameProps} backdropOpacity={0.28} footnote={footnote}>
       {artworkProps => (
-        <Content $gap={16}>
+        <Content $gap={12}>
           <Header $gap={HEADER_GAP}>
             <Artwork {...artworkProps} width={ARTWORK_WIDTH} />
             <Fill $gap={4}>
