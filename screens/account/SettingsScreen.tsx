@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Settings" />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView contentContainerStyle={{ paddingTop: 8 }} keyboardShouldPersistTaps="handled">
         {user ? (
           <>
             <SessionExpiredCard />

@@ -43,7 +43,7 @@ export function StoryScreen({ story }: { story: Story }): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title="Share" />
+      <StackHeader title="Share" hasDivider={false} />
       <StoryPreview>
         <StoryImage ref={storyRef} story={story} onSettledChange={setIsSettled} />
       </StoryPreview>

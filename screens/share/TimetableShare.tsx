@@ -37,7 +37,7 @@ function DayShare({
   }
   return (
     <Screen>
-      <StackHeader title="Share" />
+      <StackHeader title="Share" hasDivider={false} />
       <ScrollView>
         <MemberGate
           icon="timetable"
