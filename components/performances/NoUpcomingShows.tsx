@@ -4,7 +4,7 @@ import { selectIsFavorite } from '../../store/member/memberSelectors';
 import { AppText } from '../../theme/AppText';
 import { Card, Fill, Inset, Row } from '../../theme/primitives';
 import { Icon } from '../controls/Icon';
-import { CatalogGate } from '../states/commonStates';
+import { CatalogGate } from '../states/gates';
 import { RowsSkeleton } from '../states/skeletons';
 
 /** The empty Upcoming section of the artist or venue `targetId`. */

@@ -4,7 +4,7 @@ import { selectHasMemberData } from '../../store/member/memberSelectors';
 import { selectIsSessionExpired } from '../../store/session/sessionSlice';
 import { EXPIRED_SESSION_PROMPT, openSignInPrompt } from '../../store/session/signInPromptSlice';
 import { requestSync, selectIsSyncing } from '../../store/sync/syncSlice';
-import { LoadErrorState } from './commonStates';
+import { LoadErrorState } from './errorStates';
 import { MessageState } from './MessageState';
 
 /** Renders `children`, an empty state, once the member's data has arrived. Else `skeleton`, or an error. */

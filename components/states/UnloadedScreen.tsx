@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import type { Loadable } from '../../hooks/useEntities';
 import { Screen } from '../../theme/primitives';
 import { StackHeader } from '../layout/headers';
-import { LoadErrorState, NotFoundState } from './commonStates';
+import { LoadErrorState, NotFoundState } from './errorStates';
 import { DetailSkeleton } from './skeletons';
 
 type UnloadedScreenProps = Exclude<Loadable<unknown>, { status: 'ready' }> & {

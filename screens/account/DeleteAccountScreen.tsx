@@ -8,7 +8,7 @@ import { FormScrollView } from '../../components/layout/FormScrollView';
 import { StackHeader } from '../../components/layout/headers';
 import { KeyboardScreen } from '../../components/layout/KeyboardScreen';
 import { SessionExpiredCard } from '../../components/states/SessionExpiredCard';
-import { MemberGate } from '../../components/states/commonStates';
+import { MemberGate } from '../../components/states/gates';
 import { showToast } from '../../components/states/toasts';
 import { accountDeletionSchema, DELETION_KEYWORD } from '../../domain/memberForms';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

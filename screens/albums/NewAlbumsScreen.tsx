@@ -4,7 +4,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { UnderlineTabs } from '../../components/controls/UnderlineTabs';
 import { TabHeader } from '../../components/layout/headers';
 import { ListToolbar } from '../../components/lists/ListToolbar';
-import { CatalogGate } from '../../components/states/commonStates';
+import { CatalogGate } from '../../components/states/gates';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useAppDispatch } from '../../hooks/useStore';
 import { setAlbumLayout } from '../../store/albums/albumFeedSlice';

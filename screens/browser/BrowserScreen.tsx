@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { StackHeader } from '../../components/layout/headers';
 import { KeyboardScreen } from '../../components/layout/KeyboardScreen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { LoadErrorState } from '../../components/states/commonStates';
+import { LoadErrorState } from '../../components/states/errorStates';
 import { MessageState } from '../../components/states/MessageState';
 import { decideNavigation } from '../../domain/webNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

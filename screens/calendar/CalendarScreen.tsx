@@ -3,7 +3,7 @@ import { OptionChips } from '../../components/controls/Chip';
 import { createOptions } from '../../components/controls/choices';
 import { CityChip } from '../../components/controls/CityFilter';
 import { ListToolbar } from '../../components/lists/ListToolbar';
-import { CatalogGate } from '../../components/states/commonStates';
+import { CatalogGate } from '../../components/states/gates';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { RowsSkeleton } from '../../components/states/skeletons';
 import {

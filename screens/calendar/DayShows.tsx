@@ -4,7 +4,7 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { PerformanceRow } from '../../components/performances/PerformanceRow';
-import { LoadErrorState } from '../../components/states/commonStates';
+import { LoadErrorState } from '../../components/states/errorStates';
 import { MessageState } from '../../components/states/MessageState';
 import { PageFooter } from '../../components/states/PageFooter';
 import { RowsSkeleton } from '../../components/states/skeletons';

@@ -7,7 +7,7 @@ import { BottomSpacer } from '../../components/layout/BottomBar';
 import { StackHeader } from '../../components/layout/headers';
 import { MenuRow } from '../../components/lists/MenuRow';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
-import { LoadErrorState } from '../../components/states/commonStates';
+import { LoadErrorState } from '../../components/states/errorStates';
 import { RowsSkeleton } from '../../components/states/skeletons';
 import type { EntityCounts } from '../../domain/editor/types';
 import { ENTITY_NOUNS, formatEntityCounts } from '../../formatters/editor';

@@ -5,7 +5,7 @@ import { createOptions } from '../../components/controls/choices';
 import { SearchButton } from '../../components/controls/SearchButton';
 import { TabHeader } from '../../components/layout/headers';
 import { WIDE_POSTER_ASPECT_RATIO } from '../../components/lists/PosterCard';
-import { CatalogGate } from '../../components/states/commonStates';
+import { CatalogGate } from '../../components/states/gates';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { Skeleton, SkeletonBlock, SkeletonLines } from '../../components/states/skeletons';
 import { Column, Screen } from '../../theme/primitives';

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StackHeader } from '../../components/layout/headers';
-import { CatalogGate } from '../../components/states/commonStates';
+import { CatalogGate } from '../../components/states/gates';
 import { UnloadedScreen } from '../../components/states/UnloadedScreen';
 import type { FestivalTimetable } from '../../domain/stageLineups';
 import { useAppSelector } from '../../hooks/useStore';

@@ -7,7 +7,7 @@ import { CityButton, CityChip } from '../../components/controls/CityFilter';
 import { SearchButton } from '../../components/controls/SearchButton';
 import { TabHeader } from '../../components/layout/headers';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
-import { CatalogGate } from '../../components/states/commonStates';
+import { CatalogGate } from '../../components/states/gates';
 import { NoticeList } from '../../components/states/NoticeList';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useAppSelector } from '../../hooks/useStore';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { createOptions } from '../../components/controls/choices';
 import { UnderlineTabs } from '../../components/controls/UnderlineTabs';
 import { StackHeader } from '../../components/layout/headers';
-import { CatalogGate, MemberGate } from '../../components/states/commonStates';
+import { CatalogGate, MemberGate } from '../../components/states/gates';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { RowsSkeleton } from '../../components/states/skeletons';
 import { useAppSelector } from '../../hooks/useStore';

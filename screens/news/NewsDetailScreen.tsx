@@ -5,7 +5,7 @@ import { Artwork } from '../../components/artwork/Artwork';
 import { BottomSpacer } from '../../components/layout/BottomBar';
 import { StackHeader } from '../../components/layout/headers';
 import { SectionHeader } from '../../components/lists/SectionHeader';
-import { LoadErrorState } from '../../components/states/commonStates';
+import { LoadErrorState } from '../../components/states/errorStates';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { UnloadedScreen } from '../../components/states/UnloadedScreen';
 import { getLocalDate } from '../../domain/dates';

@@ -5,7 +5,7 @@ import { BottomSpacer } from '../../components/layout/BottomBar';
 import { StackHeader } from '../../components/layout/headers';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { NewsRow } from '../../components/news/NewsRow';
-import { LoadErrorState } from '../../components/states/commonStates';
+import { LoadErrorState } from '../../components/states/errorStates';
 import { MessageState } from '../../components/states/MessageState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { PageFooter } from '../../components/states/PageFooter';

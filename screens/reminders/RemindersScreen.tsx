@@ -5,7 +5,7 @@ import { StackHeader } from '../../components/layout/headers';
 import { SectionHeader } from '../../components/lists/SectionHeader';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { PermissionWarning } from '../../components/reminders/PermissionWarning';
-import { MemberGate } from '../../components/states/commonStates';
+import { MemberGate } from '../../components/states/gates';
 import { MessageState } from '../../components/states/MessageState';
 import { NoticeList } from '../../components/states/NoticeList';
 import { OfflineBanner } from '../../components/states/OfflineBanner';

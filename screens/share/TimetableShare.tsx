@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { StackHeader } from '../../components/layout/headers';
-import { MemberGate } from '../../components/states/commonStates';
+import { MemberGate } from '../../components/states/gates';
 import { MessageState } from '../../components/states/MessageState';
 import { UnloadedScreen } from '../../components/states/UnloadedScreen';
 import { findFestivalDate } from '../../domain/festivalDays';

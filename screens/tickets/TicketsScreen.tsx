@@ -8,7 +8,7 @@ import { BottomSpacer } from '../../components/layout/BottomBar';
 import { StackHeader } from '../../components/layout/headers';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
 import { SessionExpiredCard } from '../../components/states/SessionExpiredCard';
-import { MemberGate } from '../../components/states/commonStates';
+import { MemberGate } from '../../components/states/gates';
 import { MemberDataGate } from '../../components/states/MemberDataGate';
 import { MessageState } from '../../components/states/MessageState';
 import { NoticeList } from '../../components/states/NoticeList';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { StackHeader } from '../../components/layout/headers';
 import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
-import { CatalogGate, MemberGate } from '../../components/states/commonStates';
+import { CatalogGate, MemberGate } from '../../components/states/gates';
 import { MemberDataGate } from '../../components/states/MemberDataGate';
 import { MessageState } from '../../components/states/MessageState';
 import { NoticeList } from '../../components/states/NoticeList';

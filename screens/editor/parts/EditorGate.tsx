@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { StackHeader } from '../../../components/layout/headers';
-import { MemberGate } from '../../../components/states/commonStates';
+import { MemberGate } from '../../../components/states/gates';
 import { MessageState } from '../../../components/states/MessageState';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useStore';

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { BottomSpacer } from '../../../components/layout/BottomBar';
-import { LoadErrorState } from '../../../components/states/commonStates';
+import { LoadErrorState } from '../../../components/states/errorStates';
 import { PageFooter } from '../../../components/states/PageFooter';
 import { RowsSkeleton } from '../../../components/states/skeletons';
 import type { Pages } from '../../../hooks/usePages';

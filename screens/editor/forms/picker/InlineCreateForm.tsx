@@ -5,7 +5,7 @@ import { FilledButton } from '../../../../components/controls/buttons';
 import { BottomBar } from '../../../../components/layout/BottomBar';
 import { FormContent } from '../../../../components/layout/FormContent';
 import { FormScrollView } from '../../../../components/layout/FormScrollView';
-import { LoadErrorState } from '../../../../components/states/commonStates';
+import { LoadErrorState } from '../../../../components/states/errorStates';
 import { showErrorToast } from '../../../../components/states/toasts';
 import type { EntitySummary } from '../../../../domain/editor/types';
 import { ENTITY_NOUNS } from '../../../../formatters/editor';
